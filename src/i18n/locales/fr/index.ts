@@ -1,0 +1,31 @@
+import about from './about.json'
+import callAudio from './callAudio.json'
+import common from './common.json'
+import greetings from './greetings.json'
+import history from './history.json'
+import library from './library.json'
+import onboarding from './onboarding.json'
+import paywall from './paywall.json'
+import recorder from './recorder.json'
+import settings from './settings.json'
+import sync from './sync.json'
+import talk from './talk.json'
+import typing from './typing.json'
+import voices from './voices.json'
+
+export const fr = {
+  about,
+  callAudio,
+  common,
+  greetings,
+  history,
+  library,
+  onboarding,
+  paywall,
+  recorder,
+  settings,
+  sync,
+  talk,
+  typing,
+  voices,
+}

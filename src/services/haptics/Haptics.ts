@@ -1,0 +1,5 @@
+export type HapticFeedback = 'send' | 'stop' | 'selection' | 'warning'
+
+export interface Haptics {
+  triggerFeedback: (feedback: HapticFeedback) => void
+}

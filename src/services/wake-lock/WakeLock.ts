@@ -1,0 +1,3 @@
+export interface WakeLock {
+  setKeepScreenOn: (isEnabled: boolean) => void
+}
