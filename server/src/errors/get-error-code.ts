@@ -1,0 +1,8 @@
+/** Returns the `code` of a Node.js system error, or the SQLSTATE of a database error. */
+export function getErrorCode(error: unknown): string | undefined {
+  return error instanceof Error &&
+    'code' in error &&
+    typeof error.code === 'string'
+    ? error.code
+    : undefined
+}
