@@ -2,15 +2,16 @@ import type { CodegenTypes, TurboModule } from 'react-native'
 import { TurboModuleRegistry } from 'react-native'
 
 /** The `AudioManager` mode. `inCall` covers mobile and VoIP calls. */
-export type AudioModeEvent = { mode: 'normal' | 'ringing' | 'inCall' }
+export type AudioMode = 'normal' | 'ringing' | 'inCall'
+
+export type AudioModeEvent = { mode: AudioMode }
 
 export interface Spec extends TurboModule {
-  /** Emits the current mode, then each change. */
+  getAudioMode: () => Promise<AudioMode>
+  /** No event is emitted before the first call. Later calls have no effect. */
   startObserving: () => void
-  stopObserving: () => void
-  /** Emits the current mode, even if it has not changed. */
-  refreshAudioMode: () => void
-  readonly onAudioMode: CodegenTypes.EventEmitter<AudioModeEvent>
+  /** Never emitted below API level 31, which has no mode listener. */
+  readonly onAudioModeChange: CodegenTypes.EventEmitter<AudioModeEvent>
 }
 
 /** Android only: null on iOS. */
