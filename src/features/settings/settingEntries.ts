@@ -1,0 +1,81 @@
+import { z, type ZodType } from 'zod'
+import { normalizeWord } from './normalizeWord'
+import {
+  DEFAULT_SETTINGS,
+  pronunciationSchema,
+  settingsSchema,
+  type Pronunciation,
+  type SettingName,
+  type SettingValues,
+} from './settingsSchema'
+
+const PRONUNCIATION_KEY_PREFIX = 'pronunciation:'
+
+export const settingEntrySchema = z.object({
+  value: z.unknown(),
+  updatedAt: z.iso.datetime({ precision: 3 }),
+})
+
+/**
+ * One setting or pronunciation that the user has chosen. A default has no
+ * entry, so it can never overwrite a choice made on another device. A deleted
+ * pronunciation has a null value.
+ */
+export type SettingEntry = z.infer<typeof settingEntrySchema>
+export type SettingEntries = ReadonlyMap<string, SettingEntry>
+
+export function getPronunciationKey(word: string): string {
+  return PRONUNCIATION_KEY_PREFIX + normalizeWord(word)
+}
+
+export function isPronunciationKey(key: string): boolean {
+  return key.startsWith(PRONUNCIATION_KEY_PREFIX)
+}
+
+function isSettingName(key: string): key is SettingName {
+  return Object.hasOwn(settingsSchema.shape, key)
+}
+
+function getValueSchema(key: string): ZodType {
+  if (isSettingName(key)) return settingsSchema.shape[key].unwrap()
+  return isPronunciationKey(key) ? pronunciationSchema.nullable() : z.never()
+}
+
+/** Returns the valid `candidates` that are newer than the current entry. */
+export function selectNewerEntries(
+  candidates: SettingEntries,
+  currentEntries: SettingEntries
+): SettingEntries {
+  return new Map(
+    [...candidates].filter(
+      ([key, entry]) =>
+        isEntryNewer(entry, currentEntries.get(key)) &&
+        getValueSchema(key).safeParse(entry.value).success
+    )
+  )
+}
+
+/** A tie is decided by value, so that every device picks the same entry. */
+export function isEntryNewer(
+  entry: SettingEntry,
+  otherEntry: SettingEntry | undefined
+): boolean {
+  if (!otherEntry) return true
+  if (entry.updatedAt !== otherEntry.updatedAt) {
+    return entry.updatedAt > otherEntry.updatedAt
+  }
+  return JSON.stringify(entry.value) > JSON.stringify(otherEntry.value)
+}
+
+export function getSettingValues(entries: SettingEntries): SettingValues {
+  const chosenValues = [...entries]
+    .filter(([key]) => isSettingName(key))
+    .map(([key, entry]) => [key, entry.value] as const)
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(chosenValues) }
+}
+
+export function getPronunciations(entries: SettingEntries): Pronunciation[] {
+  return [...entries]
+    .filter(([key, entry]) => isPronunciationKey(key) && entry.value !== null)
+    .map(([, entry]) => entry.value as Pronunciation)
+}

@@ -1,0 +1,13 @@
+export type RunExclusive = <Result>(
+  operation: () => Promise<Result>
+) => Promise<Result>
+
+/** Runs operations one at a time, in call order. Not reentrant. */
+export function createMutex(): RunExclusive {
+  let lastOperation: Promise<unknown> = Promise.resolve()
+  return (operation) => {
+    const result = lastOperation.then(operation)
+    lastOperation = result.catch(() => undefined)
+    return result
+  }
+}
