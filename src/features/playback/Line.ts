@@ -1,0 +1,37 @@
+import type { OutputFailure } from '@/services/audio-output/AudioOutput'
+import type { StoragePath } from '@/services/file-storage/FileStorage'
+
+export interface TextContent {
+  kind: 'typed' | 'phrase'
+  text: string
+  /** Absent for the voice in use; null for the system default voice. */
+  voiceId?: string | null
+  /** Scales the user's rate for this line only. */
+  rateMultiplier?: number
+}
+
+export interface RecordingContent {
+  kind: 'recording'
+  recordingId: string
+  title: string
+  path: StoragePath
+  durationSec: number
+}
+
+export type LineContent = TextContent | RecordingContent
+
+export type LineFailure = OutputFailure | 'timeout'
+
+export type LineOutcome =
+  { status: 'spoken' | 'stopped' } | { status: 'failed'; failure: LineFailure }
+
+export type LineProgress = { status: 'queued' | 'speaking' } | LineOutcome
+
+export type LineStatus = LineProgress['status']
+
+/** One entry of the transcript. */
+export type Line = LineProgress & {
+  id: string
+  content: LineContent
+  createdAt: string
+}
