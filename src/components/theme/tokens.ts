@@ -16,6 +16,7 @@ export const sizes = {
   minTouchTarget: 44,
   largeControl: 52,
   minRowHeight: 56,
+  cardPadding: 14,
   maxContentWidth: 640,
 } as const
 

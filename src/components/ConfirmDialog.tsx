@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView, StyleSheet, View } from 'react-native'
+import { AppText } from './AppText'
+import { Button } from './Button'
+import { ModalCard } from './ModalCard'
+import { spacing } from './theme/tokens'
+import type { ModalState } from './useModal'
+
+interface ConfirmDialogProps {
+  modal: ModalState
+  title: string
+  message?: string
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+  /** Called once, after the dialog is dismissed, so it may navigate. */
+  onConfirm: () => void
+}
+
+export function ConfirmDialog({
+  modal,
+  title,
+  message,
+  confirmLabel,
+  cancelLabel,
+  isDestructive = false,
+  onConfirm,
+}: ConfirmDialogProps): ReactElement {
+  const { t } = useTranslation()
+
+  return (
+    <ModalCard modal={modal} label={title} position="center">
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <AppText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          numberOfLines={5}
+        >
+          {title}
+        </AppText>
+        {message ? <AppText color="textMuted">{message}</AppText> : null}
+        <View style={styles.actions}>
+          <Button
+            label={cancelLabel ?? t('common.cancel')}
+            variant="neutral"
+            onPress={modal.close}
+            style={styles.action}
+          />
+          <Button
+            label={confirmLabel}
+            variant={isDestructive ? 'danger' : 'primary'}
+            onPress={() => modal.closeAndRun(onConfirm)}
+            style={styles.action}
+          />
+        </View>
+      </ScrollView>
+    </ModalCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, padding: 20 },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+    paddingTop: spacing.md,
+  },
+  action: { flexGrow: 1, minWidth: '48%' },
+})

@@ -1,0 +1,29 @@
+import { useEffect, type ReactElement } from 'react'
+import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import { AppText } from './AppText'
+import { Icon } from './Icon'
+import { iconSizes, spacing } from './theme/tokens'
+
+export function FieldError({ message }: { message: string }): ReactElement {
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message)
+  }, [message])
+
+  return (
+    <View accessible role="alert" style={styles.error}>
+      <Icon name="circle-alert" size={iconSizes.sm} color="danger" />
+      <AppText variant="captionStrong" color="danger" style={styles.message}>
+        {message}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  error: {
+    flexDirection: 'row',
+    gap: spacing.xs,
+    paddingHorizontal: spacing.xxs,
+  },
+  message: { flex: 1 },
+})

@@ -1,0 +1,106 @@
+import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { Modal, StyleSheet, View } from 'react-native'
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { createThemedStyles } from './theme/createThemedStyles'
+import { ANIMATION_DURATION_MS, radii, sizes, spacing } from './theme/tokens'
+import type { ModalState } from './useModal'
+
+const ENTRANCE_OFFSET = 24
+
+interface ModalCardProps {
+  modal: ModalState
+  /** The accessible name of the dialog. */
+  label: string
+  position: 'bottom' | 'center'
+  children: ReactNode
+}
+
+/** The backdrop and card that `Sheet` and `ConfirmDialog` share. */
+export function ModalCard({
+  modal,
+  label,
+  position,
+  children,
+}: ModalCardProps): ReactElement {
+  return (
+    <Modal
+      aria-label={label}
+      visible={modal.isOpen}
+      // A native transition would outlast the dismissal timeout of `useModal`.
+      animationType="none"
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={modal.close}
+      onDismiss={modal.handleDismiss}
+    >
+      <AnimatedCard modal={modal} position={position}>
+        {children}
+      </AnimatedCard>
+    </Modal>
+  )
+}
+
+function AnimatedCard({
+  modal,
+  position,
+  children,
+}: Omit<ModalCardProps, 'label'>): ReactElement {
+  const styles = useStyles()
+  const insets = useSafeAreaInsets()
+  const progress = useSharedValue(0)
+
+  useEffect(() => {
+    // Under Reduce Motion, `withTiming` sets the final value immediately.
+    progress.set(withTiming(1, { duration: ANIMATION_DURATION_MS }))
+  }, [progress])
+
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }))
+  const cardStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: (1 - progress.get()) * ENTRANCE_OFFSET }],
+  }))
+  const safeAreaPadding = {
+    paddingTop: insets.top + spacing.md,
+    paddingBottom: Math.max(insets.bottom, spacing.md),
+    paddingHorizontal: Math.max(insets.left, insets.right, spacing.md),
+  }
+
+  return (
+    <View
+      onAccessibilityEscape={modal.close}
+      style={[styles.overlay, safeAreaPadding]}
+    >
+      <Animated.View
+        // A Pressable would receive keyboard focus before the card does.
+        onStartShouldSetResponder={() => true}
+        onResponderRelease={modal.close}
+        style={[styles.backdrop, backdropStyle]}
+      />
+      <Animated.View style={[styles.card, styles[position], cardStyle]}>
+        {children}
+      </Animated.View>
+    </View>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  overlay: { flex: 1, alignItems: 'center' },
+  backdrop: { ...StyleSheet.absoluteFill, backgroundColor: colors.backdrop },
+  card: {
+    flexShrink: 1,
+    width: '100%',
+    overflow: 'hidden',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surfaceRaised,
+  },
+  bottom: { maxWidth: sizes.maxContentWidth, marginTop: 'auto' },
+  center: { maxWidth: 342, marginVertical: 'auto' },
+}))

@@ -1,0 +1,9 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Badge } from './Badge'
+
+export function PremiumBadge(): ReactElement {
+  const { t } = useTranslation()
+
+  return <Badge icon="lock" label={t('common.premium')} />
+}

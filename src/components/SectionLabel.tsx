@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, type TextProps } from 'react-native'
+import { AppText } from './AppText'
+import { spacing } from './theme/tokens'
+
+export function SectionLabel({ style, ...textProps }: TextProps): ReactElement {
+  return (
+    <AppText
+      role="heading"
+      aria-level={2}
+      variant="captionStrong"
+      color="textMuted"
+      style={[styles.label, style]}
+      {...textProps}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  label: { paddingHorizontal: spacing.xxs, paddingBottom: spacing.sm },
+})
