@@ -12,7 +12,7 @@ import { createTapGuard } from '@/utils/createTapGuard'
 import { createPlaybackQueue } from './createPlaybackQueue'
 import { createSteps, type StepContext } from './createSteps'
 import { createTranscript, type Transcript } from './createTranscript'
-import type { Line, LineContent, LineFailure } from './Line'
+import type { Line, LineContent, LineOutcome } from './Line'
 
 export interface PlaybackState {
   /** True while any line or preview is queued or audible. */
@@ -21,8 +21,6 @@ export interface PlaybackState {
   activeSourceIds: string[]
   /** False during a call, where the other party would hear a preview. */
   canPreview: boolean
-  /** Why the latest preview failed. A preview has no transcript line to say so. */
-  previewFailure: { sourceId: string; failure: LineFailure } | null
 }
 
 export type PlaybackEvent =
@@ -31,6 +29,7 @@ export type PlaybackEvent =
   | { type: 'lineQueued'; line: Line }
   | { type: 'lineStarted'; line: Line; voiceId: string | null }
   | { type: 'stepEnded' }
+  | { type: 'itemEnded'; outcome: LineOutcome }
   | { type: 'stopRequested' }
 
 export interface CallOutput {
@@ -73,7 +72,6 @@ export function createPlayback({
     isPlaying: false,
     activeSourceIds: [],
     canPreview: true,
-    previewFailure: null,
   }))
   const transcript = createTranscript()
   const events = createEmitter<PlaybackEvent>()
@@ -113,7 +111,10 @@ export function createPlayback({
         events.emit({ type: 'lineStarted', line, voiceId })
       },
       onWord: (range) => transcript.setSpokenWord({ lineId: line.id, range }),
-      onEnd: (outcome) => transcript.setLineProgress(line.id, outcome),
+      onEnd: (outcome) => {
+        transcript.setLineProgress(line.id, outcome)
+        events.emit({ type: 'itemEnded', outcome })
+      },
     })
     events.emit({ type: 'lineQueued', line })
   }
@@ -126,17 +127,11 @@ export function createPlayback({
     if (!store.getState().canPreview || !acceptTap(sourceId)) return
 
     stopPreview()
-    store.setState({ previewFailure: null })
     queue.enqueueItem({
       sourceId,
       isPreview: true,
       steps: createSteps(content, context),
-      onEnd: (outcome) => {
-        if (outcome.status !== 'failed') return
-        store.setState({
-          previewFailure: { sourceId, failure: outcome.failure },
-        })
-      },
+      onEnd: (outcome) => events.emit({ type: 'itemEnded', outcome }),
     })
   }
 
