@@ -4,8 +4,10 @@ import common from './common.json'
 import greetings from './greetings.json'
 import history from './history.json'
 import library from './library.json'
+import navigation from './navigation.json'
 import onboarding from './onboarding.json'
 import paywall from './paywall.json'
+import playback from './playback.json'
 import recorder from './recorder.json'
 import settings from './settings.json'
 import sync from './sync.json'
@@ -20,8 +22,10 @@ export const fr = {
   greetings,
   history,
   library,
+  navigation,
   onboarding,
   paywall,
+  playback,
   recorder,
   settings,
   sync,

@@ -1,0 +1,6 @@
+import { useStore } from 'zustand'
+import { useRuntime } from '@/runtime/RuntimeContext'
+
+export function useIsPremium(): boolean {
+  return useStore(useRuntime().premium.store, (state) => state.isPremium)
+}
