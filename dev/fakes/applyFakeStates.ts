@@ -33,3 +33,11 @@ export function applyFakeStates(
     if (states[name]) setState(states[name])
   }
 }
+
+export function omitFakeStates<Options extends FakeStates>(
+  options: Options
+): Options {
+  const remainingOptions = { ...options }
+  for (const name of STATEFUL_FAKE_NAMES) delete remainingOptions[name]
+  return remainingOptions
+}
