@@ -54,6 +54,7 @@ export default defineConfig({
     outDir: path.join(outputDirectory, 'dist'),
     emptyOutDir: true,
     reportCompressedSize: false,
+    chunkSizeWarningLimit: Infinity,
   },
   server: {
     port: previewPort,
@@ -65,5 +66,12 @@ export default defineConfig({
       },
     },
   },
-  preview: { port: previewPort },
+  preview: {
+    port: previewPort,
+    // Cross-origin isolation gives the benchmarks a high-resolution clock.
+    headers: {
+      'Cross-Origin-Opener-Policy': 'same-origin',
+      'Cross-Origin-Embedder-Policy': 'require-corp',
+    },
+  },
 })
