@@ -1,0 +1,54 @@
+import { expect, test } from './fixtures'
+
+test('records and decodes audio with the browser', async ({ openApp }) => {
+  const app = await openApp({ usesBrowserMedia: true })
+
+  const durationSec = await app.evaluate(
+    async ({ microphoneRecorder, audioPlayer }) => {
+      await new Promise((resolve, reject) => {
+        microphoneRecorder
+          .startRecording({
+            onProgress: (progress) => progress.durationSec > 1 && resolve(null),
+            onInterruption: reject,
+          })
+          .catch(reject)
+      })
+      const { path } = await microphoneRecorder.stopRecording()
+      return audioPlayer.getDurationSec(path)
+    }
+  )
+
+  expect(durationSec).toBeGreaterThan(0)
+})
+
+test('shares the purchase with a second device', async ({
+  openApp,
+  openSecondDevice,
+}) => {
+  await openApp({ isPremium: true })
+
+  const secondDevice = await openSecondDevice()
+
+  expect(
+    await secondDevice.evaluate(({ billing }) => billing.getEntitlement())
+  ).toMatchObject({ isPremium: true })
+})
+
+test.describe('control panel', () => {
+  test.use({ viewport: { width: 1440, height: 920 } })
+
+  const getTalkTab = (page) =>
+    page.frameLocator('iframe').getByRole('tab', { name: 'Talk' })
+
+  test.beforeEach(async ({ page }) => {
+    await page.goto('/')
+    await page.getByRole('button', { name: 'Load sample data' }).click()
+    await getTalkTab(page).waitFor()
+  })
+
+  test('keeps the device storage across a reload', async ({ page }) => {
+    await page.reload()
+
+    await expect(getTalkTab(page)).toBeVisible()
+  })
+})
