@@ -41,6 +41,12 @@ export const LIBRARY_MIGRATIONS: readonly Migration[] = [
         updatedAt TEXT NOT NULL,
         rejectionCode TEXT
       )`,
+      `CREATE TABLE sync_account (
+        id INTEGER PRIMARY KEY CHECK (id = 1),
+        keyPrefix TEXT NOT NULL,
+        syncAccountId TEXT,
+        cursor TEXT
+      )`,
     ],
   },
 ]
