@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Separator } from '@/components/Separator'
+import { spacing } from '@/components/theme/tokens'
+import type { AccountChange } from '@/features/sync/SyncState'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { usePendingAction } from './usePendingAction'
+
+export function ConsentQuestion({
+  change,
+}: {
+  change: AccountChange
+}): ReactElement {
+  const { t } = useTranslation()
+  const { settings, sync } = useRuntime()
+  const acceptance = usePendingAction(sync.acceptAccountChange)
+
+  return (
+    <>
+      <Separator inset={0} />
+      <View style={styles.group}>
+        <AppText role="heading" aria-level={2} variant="title">
+          {t(`sync.consent.${change}.title`)}
+        </AppText>
+        <AppText color="textMuted">
+          {t(`sync.consent.${change}.message`)}
+        </AppText>
+      </View>
+      <View style={styles.group}>
+        <Button
+          label={t(`sync.consent.${change}.confirm`)}
+          isLoading={acceptance.isPending}
+          onPress={acceptance.runAction}
+        />
+        <Button
+          variant="raised"
+          label={t('sync.consent.decline')}
+          onPress={() => settings.updateSettings({ syncEnabled: false })}
+        />
+      </View>
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  group: { gap: spacing.sm },
+})

@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { IconCircle } from '@/components/IconCircle'
+import type { ColorName } from '@/components/theme/themes'
+import { spacing } from '@/components/theme/tokens'
+import type { SyncPhase } from '@/features/sync/getSyncPhase'
+import { isAccountChange } from '@/features/sync/SyncState'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { ConsentQuestion } from './ConsentQuestion'
+import { useCloudName } from './useCloudName'
+import { useSyncAction } from './useSyncAction'
+import { useSyncSummary } from './useSyncSummary'
+
+const PHASE_COLORS: Record<
+  SyncPhase,
+  { color: ColorName; backgroundColor: ColorName }
+> = {
+  off: { color: 'textMuted', backgroundColor: 'background' },
+  paused: { color: 'warning', backgroundColor: 'warningTint' },
+  syncing: { color: 'accentText', backgroundColor: 'accentTint' },
+  incomplete: { color: 'warning', backgroundColor: 'warningTint' },
+  synced: { color: 'success', backgroundColor: 'successTint' },
+}
+
+export function SyncStatusCard(): ReactElement {
+  const { t } = useTranslation()
+  const { sync } = useRuntime()
+  const pauseCause = useStore(sync.store, (state) => state.pauseCause)
+  const cloudName = useCloudName()
+  const { phase, icon, title, details } = useSyncSummary()
+  const action = useSyncAction(pauseCause)
+
+  return (
+    <Card>
+      <View accessible role="status" style={styles.header}>
+        <IconCircle icon={icon} size={48} {...PHASE_COLORS[phase]} />
+        <View style={styles.text}>
+          <AppText variant="bodyStrong">{title}</AppText>
+          {details ? (
+            <AppText variant="caption" color="textMuted">
+              {details}
+            </AppText>
+          ) : null}
+        </View>
+      </View>
+      {pauseCause && (
+        <AppText>{t(`sync.cause.${pauseCause}`, { cloudName })}</AppText>
+      )}
+      {isAccountChange(pauseCause) && <ConsentQuestion change={pauseCause} />}
+      {phase !== 'off' && !isAccountChange(pauseCause) && (
+        <Button
+          variant="tinted"
+          size="compact"
+          label={action.label}
+          isLoading={action.isPending}
+          onPress={action.runAction}
+        />
+      )}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1 },
+})
