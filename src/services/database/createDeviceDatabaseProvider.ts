@@ -1,0 +1,74 @@
+import sqlite, {
+  type SqliteConnection,
+  type SqliteLocation,
+} from 'react-native-sqlite-storage'
+import type {
+  Database,
+  DatabaseName,
+  DatabaseProvider,
+  SqlStatement,
+} from './Database'
+import { toDatabaseError } from './toDatabaseError'
+
+const OPEN_TIMEOUT_MS = 10_000
+
+const LOCATIONS: Record<DatabaseName, SqliteLocation> = {
+  library: 'Library',
+  history: 'default',
+}
+
+/**
+ * Wraps the library's callbacks. Its promise mode resolves a failed open, and
+ * its transactions commit at the first `await`.
+ */
+export function createDeviceDatabaseProvider(): DatabaseProvider {
+  return {
+    openDatabase: async (name) => {
+      const database = wrapConnection(name, await openConnection(name))
+      await database.executeQuery({ sql: 'PRAGMA foreign_keys = ON' })
+      return database
+    },
+  }
+}
+
+function openConnection(name: DatabaseName): Promise<SqliteConnection> {
+  let timer: ReturnType<typeof setTimeout>
+  return new Promise<SqliteConnection>((resolve, reject) => {
+    // iOS invokes neither callback when sqlite3_open_v2 fails.
+    timer = setTimeout(() => {
+      reject(
+        new Error(`Opening database=${name} exceeded ${OPEN_TIMEOUT_MS} ms`)
+      )
+    }, OPEN_TIMEOUT_MS)
+    sqlite.openDatabase(
+      { name: `${name}.db`, location: LOCATIONS[name] },
+      resolve,
+      (error) => reject(toDatabaseError(name, error))
+    )
+  }).finally(() => clearTimeout(timer))
+}
+
+function wrapConnection(
+  name: DatabaseName,
+  connection: SqliteConnection
+): Database {
+  return {
+    executeQuery: <Row>({ sql, parameters = [] }: SqlStatement) =>
+      new Promise<Row[]>((resolve, reject) => {
+        connection.executeSql(
+          sql,
+          parameters,
+          (result) => resolve(result.rows.raw() as Row[]),
+          (error) => reject(toDatabaseError(name, error))
+        )
+      }),
+    executeBatch: (statements) =>
+      new Promise((resolve, reject) => {
+        connection.sqlBatch(
+          statements.map(({ sql, parameters = [] }) => [sql, parameters]),
+          resolve,
+          (error) => reject(toDatabaseError(name, error))
+        )
+      }),
+  }
+}

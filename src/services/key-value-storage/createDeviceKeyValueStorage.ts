@@ -1,0 +1,17 @@
+import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import { createMutex } from '@/utils/createMutex'
+import type { KeyValueStorage } from './KeyValueStorage'
+
+export function createDeviceKeyValueStorage(): KeyValueStorage {
+  const storage = createAsyncStorage('sayline')
+  // Each native call is a separate task, so overlapping calls can reorder.
+  const runExclusive = createMutex()
+  const waitForWrites = (): Promise<void> =>
+    runExclusive(() => Promise.resolve())
+
+  return {
+    getItem: (key) => waitForWrites().then(() => storage.getItem(key)),
+    setItem: (key, value) => runExclusive(() => storage.setItem(key, value)),
+    getAllKeys: () => waitForWrites().then(() => storage.getAllKeys()),
+  }
+}
