@@ -8,17 +8,23 @@ import { radii, spacing, typography } from './theme/tokens'
 interface BadgeProps {
   label: string
   icon?: IconName
+  tone?: 'info' | 'warning'
 }
 
-export function Badge({ label, icon }: BadgeProps): ReactElement {
+export function Badge({
+  label,
+  icon,
+  tone = 'info',
+}: BadgeProps): ReactElement {
   const styles = useStyles()
+  const color = tone === 'warning' ? 'warning' : 'accentText'
 
   return (
-    <View style={styles.badge}>
+    <View style={[styles.badge, styles[tone]]}>
       {icon && (
-        <Icon name={icon} size={typography.small.fontSize} color="accentText" />
+        <Icon name={icon} size={typography.small.fontSize} color={color} />
       )}
-      <AppText variant="small" color="accentText">
+      <AppText variant="small" color={color}>
         {label}
       </AppText>
     </View>
@@ -33,6 +39,7 @@ const useStyles = createThemedStyles((colors) => ({
     paddingHorizontal: spacing.xs,
     paddingVertical: 2,
     borderRadius: radii.badge,
-    backgroundColor: colors.accentTint,
   },
+  info: { backgroundColor: colors.accentTint },
+  warning: { backgroundColor: colors.warningTint },
 }))
