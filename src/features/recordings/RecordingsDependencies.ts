@@ -1,0 +1,12 @@
+import type { Library } from '@/features/library/createLibrary'
+import type { Premium } from '@/features/premium/createPremium'
+import type { Services } from '@/services/Services'
+
+export interface RecordingsDependencies {
+  services: Pick<
+    Services,
+    'audioPlayer' | 'filePicker' | 'fileStorage' | 'microphoneRecorder'
+  >
+  library: Library
+  premium: Premium
+}
