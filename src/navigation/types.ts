@@ -16,7 +16,7 @@ export type RootStackParamList = {
   LargeText: { text: string }
   CallAudio: undefined
   PhraseEditor: { phraseId?: string; initialText?: string }
-  Recorder: undefined
+  Recorder: { draftId: string } | undefined
   RecordingEditor: { recordingId: string }
   Favourites: undefined
   Greetings: undefined

@@ -1,0 +1,96 @@
+import { useScrollToTop } from '@react-navigation/native'
+import { FlashList, type FlashListRef } from '@shopify/flash-list'
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react'
+import { Keyboard, StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+import { Separator } from '@/components/Separator'
+import { spacing } from '@/components/theme/tokens'
+import type { LibraryItem } from '@/features/library/LibraryItem'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { LibraryRow, type RowActions } from './LibraryRow'
+
+// With the default, a new first row would be inserted above the visible area.
+const CONTENT_POSITION = { disabled: true }
+
+interface LibraryListProps extends RowActions {
+  items: readonly LibraryItem[]
+  /** The list scrolls to the top whenever this value changes. */
+  scrollResetKey: unknown
+  header: ReactElement
+  footer: ReactElement | null
+  placeholder: ReactElement
+}
+
+function RowSeparator(): ReactElement {
+  return <Separator inset={spacing.lg} />
+}
+
+function getItemKey({ id }: LibraryItem): string {
+  return id
+}
+
+export function LibraryList({
+  items,
+  scrollResetKey,
+  header,
+  footer,
+  placeholder,
+  onToggleFavourite,
+  onDelete,
+}: LibraryListProps): ReactElement {
+  const { sync } = useRuntime()
+  const isSyncEnabled = useStore(sync.store, (state) => state.isEnabled)
+  const [isRefreshing, setIsRefreshing] = useState(false)
+  const listRef = useRef<FlashListRef<LibraryItem>>(null)
+
+  useScrollToTop(listRef)
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false })
+  }, [scrollResetKey])
+
+  const renderItem = useCallback(
+    ({ item }: { item: LibraryItem }) => (
+      <LibraryRow
+        item={item}
+        onToggleFavourite={onToggleFavourite}
+        onDelete={onDelete}
+      />
+    ),
+    [onToggleFavourite, onDelete]
+  )
+
+  async function refreshItems(): Promise<void> {
+    setIsRefreshing(true)
+    await sync.syncNow()
+    setIsRefreshing(false)
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={items}
+      renderItem={renderItem}
+      keyExtractor={getItemKey}
+      ItemSeparatorComponent={RowSeparator}
+      ListHeaderComponent={header}
+      ListEmptyComponent={placeholder}
+      ListFooterComponent={footer}
+      maintainVisibleContentPosition={CONTENT_POSITION}
+      refreshing={isRefreshing}
+      onRefresh={isSyncEnabled ? () => void refreshItems() : undefined}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={() => Keyboard.dismiss()}
+      contentContainerStyle={styles.content}
+    />
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+})

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { Notice } from '@/components/Notice'
+import type { Recording } from '@/features/library/LibraryItem'
+import { getItemContent } from '@/features/playback/getItemContent'
+import { formatRecordingDetails } from '@/screens/library/formatRecording'
+import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
+import { PreviewButton } from '@/screens/shared/PreviewButton'
+
+interface RecordingSummaryProps {
+  recording: Recording
+}
+
+export function RecordingSummary({
+  recording,
+}: RecordingSummaryProps): ReactElement {
+  const { t, i18n } = useTranslation()
+  const { mediaState } = recording
+
+  return (
+    <>
+      <Card style={styles.card}>
+        <PreviewButton
+          content={getItemContent(recording)}
+          disabled={mediaState !== 'available'}
+        />
+        <AppText variant="caption" color="textMuted">
+          {formatRecordingDetails(recording, i18n)}
+        </AppText>
+      </Card>
+      {mediaState === 'missing' && (
+        <Notice tone="warning" message={t('library.editor.audioMissing')} />
+      )}
+      {mediaState === 'downloading' && (
+        <Notice
+          tone="info"
+          icon="cloud-download"
+          message={t('library.editor.audioDownloading')}
+        />
+      )}
+      <PlaybackFailureNotice />
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+})
