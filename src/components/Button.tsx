@@ -32,6 +32,7 @@ export function Button({
 
   return (
     <PressableSurface
+      aria-label={label}
       aria-busy={isLoading}
       disabled={disabled || isLoading}
       color={background}

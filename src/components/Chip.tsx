@@ -26,6 +26,7 @@ export function Chip({
 
   return (
     <PressableSurface
+      aria-label={label}
       style={[styles.chip, styles[variant], style]}
       {...controlProps}
     >

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { ModalCard } from './ModalCard'
@@ -30,42 +30,27 @@ export function ConfirmDialog({
   const { t } = useTranslation()
 
   return (
-    <ModalCard modal={modal} label={title} position="center">
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="title"
-          numberOfLines={5}
-        >
-          {title}
-        </AppText>
-        {message ? <AppText color="textMuted">{message}</AppText> : null}
-        <View style={styles.actions}>
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="neutral"
-            onPress={modal.close}
-            style={styles.action}
-          />
-          <Button
-            label={confirmLabel}
-            variant={isDestructive ? 'danger' : 'primary'}
-            onPress={() => modal.closeAndRun(onConfirm)}
-            style={styles.action}
-          />
-        </View>
-      </ScrollView>
+    <ModalCard modal={modal} title={title} position="center">
+      {message ? <AppText color="textMuted">{message}</AppText> : null}
+      <View style={styles.actions}>
+        <Button
+          label={cancelLabel ?? t('common.cancel')}
+          variant="neutral"
+          onPress={modal.close}
+          style={styles.action}
+        />
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'danger' : 'primary'}
+          onPress={() => modal.closeAndRun(onConfirm)}
+          style={styles.action}
+        />
+      </View>
     </ModalCard>
   )
 }
 
 const styles = StyleSheet.create({
-  content: { gap: spacing.sm, padding: 20 },
   actions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

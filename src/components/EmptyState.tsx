@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     padding: spacing.md,
   },
-  text: { gap: spacing.sm, width: '100%', maxWidth: 340 },
+  text: { gap: spacing.sm, width: '100%', maxWidth: 320 },
   actions: { alignSelf: 'stretch', alignItems: 'center', gap: spacing.sm },
 })

@@ -1,6 +1,7 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import {
   Pressable,
+  useWindowDimensions,
   View,
   type AccessibilityProps,
   type StyleProp,
@@ -10,6 +11,10 @@ import { Icon } from './Icon'
 import { RowContent, type RowContentProps } from './RowContent'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { iconSizes, sizes, spacing } from './theme/tokens'
+
+/** Below these widths of the body, `trailingControl` wraps under it. */
+const MIN_BODY_WIDTH = 180
+const MIN_BODY_WIDTH_AFTER_CONTROL = 120
 
 interface ListRowProps extends RowContentProps, AccessibilityProps {
   onPress?: () => void
@@ -42,10 +47,13 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles()
+  const { fontScale } = useWindowDimensions()
   const [isPressed, setIsPressed] = useState(false)
   const bodyStyle = [
     styles.body,
-    leadingControl ? styles.bodyAfterControl : null,
+    leadingControl
+      ? styles.bodyAfterControl
+      : { flexBasis: MIN_BODY_WIDTH * fontScale },
     trailingControl ? styles.bodyBeforeControl : null,
   ]
   const content = (
@@ -98,17 +106,25 @@ export function ListRow({
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+  },
   pressed: { backgroundColor: colors.surfacePressed },
-  body: { flex: 1, paddingHorizontal: sizes.cardPadding },
-  bodyAfterControl: { paddingLeft: spacing.md },
+  body: { flexGrow: 1, flexShrink: 1, paddingHorizontal: sizes.cardPadding },
+  bodyAfterControl: {
+    flexBasis: MIN_BODY_WIDTH_AFTER_CONTROL,
+    paddingLeft: spacing.md,
+  },
   bodyBeforeControl: { paddingRight: spacing.xs },
   leading: { paddingLeft: sizes.cardPadding },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',
-    maxWidth: '45%',
+    maxWidth: '90%',
     marginRight: sizes.cardPadding,
-    paddingVertical: spacing.xs,
+    paddingVertical: 10,
   },
 }))

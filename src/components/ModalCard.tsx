@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react'
-import { Modal, StyleSheet, View } from 'react-native'
+import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { AppText } from './AppText'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { ANIMATION_DURATION_MS, radii, sizes, spacing } from './theme/tokens'
 import type { ModalState } from './useModal'
@@ -14,22 +15,26 @@ const ENTRANCE_OFFSET = 24
 
 interface ModalCardProps {
   modal: ModalState
-  /** The accessible name of the dialog. */
-  label: string
+  title: string
   position: 'bottom' | 'center'
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode
   children: ReactNode
 }
 
 /** The backdrop and card that `Sheet` and `ConfirmDialog` share. */
 export function ModalCard({
   modal,
-  label,
+  title,
   position,
+  footer,
   children,
 }: ModalCardProps): ReactElement {
+  const styles = useStyles()
+
   return (
     <Modal
-      aria-label={label}
+      aria-label={title}
       visible={modal.isOpen}
       // A native transition would outlast the dismissal timeout of `useModal`.
       animationType="none"
@@ -41,7 +46,24 @@ export function ModalCard({
       onDismiss={modal.handleDismiss}
     >
       <AnimatedCard modal={modal} position={position}>
-        {children}
+        <ScrollView
+          alwaysBounceVertical={false}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={
+            position === 'bottom' ? styles.bottomContent : styles.centerContent
+          }
+        >
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant="title"
+            numberOfLines={4}
+          >
+            {title}
+          </AppText>
+          {children}
+        </ScrollView>
+        {footer}
       </AnimatedCard>
     </Modal>
   )
@@ -51,7 +73,7 @@ function AnimatedCard({
   modal,
   position,
   children,
-}: Omit<ModalCardProps, 'label'>): ReactElement {
+}: Omit<ModalCardProps, 'title' | 'footer'>): ReactElement {
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const progress = useSharedValue(0)
@@ -102,5 +124,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.surfaceRaised,
   },
   bottom: { maxWidth: sizes.maxContentWidth, marginTop: 'auto' },
+  bottomContent: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.cardPadding,
+    paddingTop: spacing.lg,
+  },
   center: { maxWidth: 342, marginVertical: 'auto' },
+  centerContent: { gap: spacing.sm, padding: 20 },
 }))

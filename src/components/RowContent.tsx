@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     columnGap: spacing.xs,
+    rowGap: 2,
   },
   titleGroup: { flexGrow: 1, maxWidth: '100%' },
   text: { maxWidth: '100%' },

@@ -78,7 +78,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   selected: {
     borderColor: colors.border,
-    backgroundColor: colors.surfaceRaised,
+    backgroundColor: colors.surfaceSelected,
     boxShadow: `0 1px 2px ${colors.shadow}`,
   },
   pressed: { backgroundColor: colors.surfacePressed },

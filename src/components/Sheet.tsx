@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView, StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
+import { StyleSheet, View } from 'react-native'
 import { Button } from './Button'
 import { ModalCard } from './ModalCard'
 import { sizes, spacing } from './theme/tokens'
@@ -24,41 +23,28 @@ export function Sheet({
   const { t } = useTranslation()
 
   return (
-    <ModalCard modal={modal} label={title} position="bottom">
-      <ScrollView
-        alwaysBounceVertical={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.content}
-      >
-        <AppText
-          role="heading"
-          aria-level={2}
-          variant="title"
-          numberOfLines={3}
-        >
-          {title}
-        </AppText>
-        {children}
-      </ScrollView>
-      <View style={styles.footer}>
-        <Button
-          label={t('common.close')}
-          variant="neutral"
-          onPress={modal.close}
-          style={styles.closeButton}
-        />
-        {footerControl}
-      </View>
+    <ModalCard
+      modal={modal}
+      title={title}
+      position="bottom"
+      footer={
+        <View style={styles.footer}>
+          <Button
+            label={t('common.close')}
+            variant="neutral"
+            onPress={modal.close}
+            style={styles.closeButton}
+          />
+          {footerControl}
+        </View>
+      }
+    >
+      {children}
     </ModalCard>
   )
 }
 
 const styles = StyleSheet.create({
-  content: {
-    gap: spacing.sm,
-    paddingHorizontal: sizes.cardPadding,
-    paddingTop: spacing.lg,
-  },
   footer: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -4,6 +4,7 @@ const lightColors = {
   surfaceRaised: '#FFFFFF',
   /** The pressed state of `background`, `surface` and `surfaceRaised`. */
   surfacePressed: '#E6E9F2',
+  surfaceSelected: '#FFFFFF',
   border: '#DFE2EC',
   controlBorder: '#7E869C',
   controlThumb: '#FFFFFF',
@@ -40,6 +41,7 @@ const darkColors: Colors = {
   surface: '#191D2B',
   surfaceRaised: '#1F2435',
   surfacePressed: '#2D3347',
+  surfaceSelected: '#373E56',
   border: '#2D3347',
   controlBorder: '#737C96',
   controlThumb: '#FFFFFF',
