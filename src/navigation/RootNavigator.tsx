@@ -24,7 +24,7 @@ import { RecorderScreen } from '@/screens/recorder/RecorderScreen'
 import { RecordingEditorScreen } from '@/screens/recording-editor/RecordingEditorScreen'
 import { useSetting } from '@/screens/shared/useSetting'
 import { TypingScreen } from '@/screens/typing/TypingScreen'
-import { getScreenTitle, type StackRoute } from './getScreenTitle'
+import { getScreenTitle } from './getScreenTitle'
 import { HeaderCloseButton } from './HeaderCloseButton'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
@@ -58,7 +58,7 @@ export function RootNavigator(): ReactElement {
       screenOptions={({ route }) => ({
         ...HEADER_OPTIONS,
         headerTintColor: colors.text,
-        title: getScreenTitle(route as StackRoute, t),
+        title: getScreenTitle(route, t),
       })}
     >
       <Stack.Group screenOptions={{ headerShown: false }}>

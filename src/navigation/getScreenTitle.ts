@@ -2,7 +2,7 @@ import type { RouteProp } from '@react-navigation/native'
 import type { TFunction } from 'i18next'
 import type { RootStackParamList } from './types'
 
-export type StackRoute = {
+type StackRoute = {
   [Name in keyof RootStackParamList]: RouteProp<RootStackParamList, Name>
 }[keyof RootStackParamList]
 
