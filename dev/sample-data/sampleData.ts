@@ -52,3 +52,12 @@ export function createNumberedPhrases(phraseCount: number): PhraseSeed[] {
     text: `Phrase ${index + 1}`,
   }))
 }
+
+/** Returns recordings titled "Recording 1", "Recording 2" and so on. */
+export function createNumberedRecordings(
+  recordingCount: number
+): RecordingSeed[] {
+  return Array.from({ length: recordingCount }, (_, index) => ({
+    title: `Recording ${index + 1}`,
+  }))
+}
