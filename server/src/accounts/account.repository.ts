@@ -1,22 +1,32 @@
 import { Injectable } from '@nestjs/common'
+import DataLoader from 'dataloader'
 import { DataSource, type EntityManager } from 'typeorm'
 import { type Account, AccountEntity } from './account.entity.js'
 import {
   CREATE_ACCOUNT_SQL,
-  FIND_ACCOUNT_SQL,
+  FIND_ACCOUNTS_SQL,
   LOCK_ACCOUNT_SQL,
   UPDATE_ACCOUNT_SQL,
 } from './account.sql.js'
 
 @Injectable()
 export class AccountRepository {
+  /**
+   * Nearly every request is an empty poll, whose only query is this lookup. The lookups of
+   * one event loop iteration share one round trip. Nothing is cached.
+   */
+  private readonly accountLoader = new DataLoader<Buffer, Account | undefined>(
+    (keyHashes) => this.findAccounts(keyHashes),
+    {
+      cache: false,
+      batchScheduleFn: (dispatchBatch) => setImmediate(dispatchBatch),
+    }
+  )
+
   constructor(private readonly dataSource: DataSource) {}
 
-  async findAccount(keyHash: Buffer): Promise<Account | undefined> {
-    const rows = await this.dataSource.query<Account[]>(FIND_ACCOUNT_SQL, [
-      keyHash,
-    ])
-    return rows.at(0)
+  findAccount(keyHash: Buffer): Promise<Account | undefined> {
+    return this.accountLoader.load(keyHash)
   }
 
   /** Returns the existing account when a concurrent request created it first. */
@@ -47,5 +57,21 @@ export class AccountRepository {
   /** Foreign keys cascade to the records, the media and its chunks. */
   async deleteAccount(keyHash: Buffer): Promise<void> {
     await this.dataSource.manager.delete(AccountEntity, { keyHash })
+  }
+
+  /** Returns one entry for each hash, in the same order. */
+  private async findAccounts(
+    keyHashes: readonly Buffer[]
+  ): Promise<(Account | undefined)[]> {
+    const rows = await this.dataSource.query<(Account & { keyHash: Buffer })[]>(
+      FIND_ACCOUNTS_SQL,
+      [keyHashes]
+    )
+    const accountsByHash = new Map(
+      rows.map((row) => [row.keyHash.toString('hex'), row])
+    )
+    return keyHashes.map((keyHash) =>
+      accountsByHash.get(keyHash.toString('hex'))
+    )
   }
 }

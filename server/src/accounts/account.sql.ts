@@ -1,7 +1,8 @@
 const ACCOUNT_COLUMNS = `id, server_updated_at AS "serverUpdatedAt", record_count AS "recordCount"`
 
-export const FIND_ACCOUNT_SQL = `
-  SELECT ${ACCOUNT_COLUMNS} FROM sync_account WHERE key_hash = $1`
+export const FIND_ACCOUNTS_SQL = `
+  SELECT key_hash AS "keyHash", ${ACCOUNT_COLUMNS}
+  FROM sync_account WHERE key_hash = ANY($1)`
 
 // DO NOTHING would return no row to the second of two concurrent requests.
 export const CREATE_ACCOUNT_SQL = `

@@ -9,6 +9,13 @@ export function createLoggerOptions(
 ): Options<Request, Response> {
   return {
     level: config.LOG_LEVEL,
+    // Drops the placeholder error of a 5xx response. ApiExceptionFilter logs the real one.
+    customErrorObject: (
+      _request,
+      _response,
+      _error,
+      { res, responseTime }
+    ) => ({ res, responseTime }),
     wrapSerializers: false,
     serializers: {
       req: ({ id, method }: Request) => ({ id, method }),

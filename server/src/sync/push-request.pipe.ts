@@ -1,6 +1,7 @@
 import { Injectable, type PipeTransform } from '@nestjs/common'
 import { z } from 'zod'
 import { ApiException } from '../errors/api.exception.js'
+import { recordIdSchema } from '../records/record.schemas.js'
 import { formatIssues } from '../validation/format-issues.js'
 import {
   MAX_BATCH_RECORDS,
@@ -12,7 +13,7 @@ const batchSchema = z.object({
   phrases: z.array(z.unknown()),
   recordings: z.array(z.unknown()),
 })
-const identifiedRecordSchema = z.object({ id: z.uuid() })
+const identifiedRecordSchema = z.object({ id: z.string() })
 
 type Batch = z.infer<typeof batchSchema>
 
@@ -76,10 +77,10 @@ function getInvalidRecordIds(batch: Batch, issues: RecordIssue[]): string[] {
     const [listName, index] = path as [keyof Batch, number]
     return getRecordId(batch[listName][index]) ?? []
   })
-  return [...new Set(ids)]
+  // A malformed id could be user content.
+  return [...new Set(ids)].filter((id) => recordIdSchema.safeParse(id).success)
 }
 
-/** Returns undefined for a malformed id, which could be user content. */
 function getRecordId(record: unknown): string | undefined {
   return identifiedRecordSchema.safeParse(record).data?.id
 }
