@@ -1,1 +1,2 @@
-export type GreetingSlot = 'greeting' | 'goodbye'
+export const GREETING_SLOTS = ['greeting', 'goodbye'] as const
+export type GreetingSlot = (typeof GREETING_SLOTS)[number]
