@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { PlayButton } from '@/components/PlayButton'
 import type { LineContent } from '@/features/playback/Line'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { createTapGuard } from '@/utils/createTapGuard'
 import { useCallPhase } from './useCallPhase'
 import { useIsSourceActive } from './useIsSourceActive'
 
@@ -24,10 +25,13 @@ export function SpeakButton({
   const { t } = useTranslation()
   const { playback, services } = useRuntime()
   const isPlaying = useIsSourceActive(sourceId)
+  const [acceptTap] = useState(createTapGuard)
   const playKey =
     useCallPhase() === 'idle' ? 'playback.playItem' : 'playback.sayItemInCall'
 
   function handlePress(): void {
+    // The first tap turns this into Stop, so a repeated tap would drop the line.
+    if (!acceptTap(sourceId)) return
     if (isPlaying) playback.stopPlayback()
     else playback.enqueueLine(content, sourceId)
     services.haptics.triggerFeedback(isPlaying ? 'stop' : 'send')
