@@ -6,6 +6,7 @@ import type {
   Pronunciation,
   SettingValues,
 } from '@/features/settings/settingsSchema'
+import { seedHistory, type SessionSeed } from './seedHistory'
 import {
   seedLibrary,
   type PhraseSeed,
@@ -21,6 +22,7 @@ export interface AppData {
   pronunciations?: Pronunciation[]
   phrases?: PhraseSeed[]
   recordings?: RecordingSeed[]
+  history?: SessionSeed[]
 }
 
 /** As in the app, the first Greeting and the first Goodbye become active. */
@@ -48,6 +50,7 @@ export async function seedAppData(
   }
 
   const library = await seedLibrary(services, data.phrases, data.recordings)
+  await seedHistory(services, data.history)
 
   const settings = createSettings(keyValueStorage)
   settings.updateSettings({
