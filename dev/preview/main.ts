@@ -1,4 +1,5 @@
 import { createRoot } from 'react-dom/client'
+import { keepInputFocus } from './browser/keepInputFocus'
 import './page.css'
 
 const MIN_PANEL_WINDOW_WIDTH = 760
@@ -8,6 +9,8 @@ const root = createRoot(document.getElementById('root')!, {
   // An error that a boundary catches must still fail a browser test.
   onCaughtError: (error) => reportError(error),
 })
+
+keepInputFocus()
 
 if (parameters.has('harness')) {
   const { installTestHarness } = await import('./device/installTestHarness')

@@ -37,3 +37,8 @@ body {
 #root :is(textarea, input:not([type='checkbox'])) {
   outline: none;
 }
+
+/* On a phone, a multiline text field grows with its text. */
+#root textarea {
+  field-sizing: content;
+}
