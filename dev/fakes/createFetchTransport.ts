@@ -104,6 +104,7 @@ export function createFetchTransport({
   return {
     ...store,
     requests,
+    isConfigured: true,
     sendRequest: async (request) =>
       decodeResponse(
         await executeRequest(request, request.method, request.body)

@@ -37,6 +37,8 @@ export class TransportError extends Error {
  * complete response rejects with a `TransportError`.
  */
 export interface HttpTransport {
+  /** False in a build with no API address, which cannot sync. */
+  isConfigured: boolean
   sendRequest: (request: TextRequest) => Promise<HttpResponse>
   /** PUTs the file as `application/octet-stream`. */
   uploadFile: (

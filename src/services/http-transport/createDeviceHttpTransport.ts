@@ -18,6 +18,7 @@ export function createDeviceHttpTransport(
   }
 
   return {
+    isConfigured: apiBaseUrl !== null,
     sendRequest: async (request) =>
       sendXhr({ ...request, url: getUrl(request) }),
     uploadFile: async (request, source) => {
