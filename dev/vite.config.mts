@@ -5,29 +5,33 @@ import { rnw } from 'vite-plugin-rnw'
 import svgr from 'vite-plugin-svgr'
 
 const PROJECT_ROOT = path.resolve(import.meta.dirname, '..')
-const WORKLETS_BABEL_PLUGIN = 'react-native-worklets/plugin'
-const WORKLET_DEPENDENCY_FILES =
-  /react-native-(gesture-handler|keyboard-controller|reanimated)\/.*\.js$/
 
 const previewPort = Number(process.env.PREVIEW_PORT ?? 5173)
 const serverPort =
   loadEnv('development', path.join(PROJECT_ROOT, 'server'), 'PORT').PORT ?? 3000
 const outputDirectory = path.join(PROJECT_ROOT, `build/preview-${previewPort}`)
 
-/** Vite prebundles dependencies without Babel, which their worklets need. */
-const dependencyWorkletsPlugin: Plugin = {
-  name: 'dependency-worklets',
+/** Babel dominates the build time, so it runs only where a worklet can occur. */
+const workletsPlugin: Plugin = {
+  name: 'worklets',
   transform: {
-    filter: { id: WORKLET_DEPENDENCY_FILES },
+    filter: {
+      id: [
+        /\.tsx?$/,
+        /react-native-(gesture-handler|keyboard-controller|reanimated)\/.*\.js$/,
+      ],
+      code: /['"]worklet['"]|react-native-(gesture-handler|reanimated|worklets)|use(Animated|Derived|\w*Gesture\()/,
+    },
     handler: async (code, filename) => {
       const result = await transformAsync(code, {
         filename,
         cwd: PROJECT_ROOT,
         configFile: false,
         parserOpts: { plugins: ['jsx'] },
-        plugins: [WORKLETS_BABEL_PLUGIN],
+        plugins: ['react-native-worklets/plugin'],
+        sourceMaps: true,
       })
-      return result?.code
+      return { code: result?.code ?? code, map: result?.map }
     },
   },
 }
@@ -37,7 +41,8 @@ export default defineConfig({
   cacheDir: path.join(PROJECT_ROOT, `node_modules/.vite/${previewPort}`),
   plugins: [
     svgr({ include: '**/*.svg', svgrOptions: { native: true } }),
-    rnw({ babel: { plugins: [WORKLETS_BABEL_PLUGIN] } }),
+    rnw(),
+    workletsPlugin,
   ],
   resolve: {
     alias: {
@@ -48,7 +53,7 @@ export default defineConfig({
   optimizeDeps: {
     // The dependency scan does not see the import that svgr generates.
     include: ['react-native-svg'],
-    rolldownOptions: { plugins: [dependencyWorkletsPlugin] },
+    rolldownOptions: { plugins: [workletsPlugin] },
   },
   build: {
     outDir: path.join(outputDirectory, 'dist'),
