@@ -27,6 +27,12 @@ export interface FakeDatabaseFile extends FaultControls<DatabaseOperation> {
 export type FakeDatabaseProvider = DatabaseProvider &
   Record<DatabaseName, FakeDatabaseFile>
 
+/**
+ * Awaited before each call. A phone returns each result in a task of its own,
+ * so the app renders in between. The default, a microtask, suits fake timers.
+ */
+export type DeferCall = () => Promise<void>
+
 const READ_ONLY_SQL = /^\s*(SELECT|WITH|EXPLAIN|PRAGMA)\b/i
 
 function executeStatement<Row>(
@@ -61,7 +67,10 @@ function executeTransaction(
   }
 }
 
-function createFakeDatabaseFile(disk: FakeDisk): FakeDatabaseFile {
+function createFakeDatabaseFile(
+  disk: FakeDisk,
+  deferCall: DeferCall
+): FakeDatabaseFile {
   const changes = createEmitter()
   const { faultControls, runOperation } =
     createFaultInjector<DatabaseOperation>()
@@ -78,15 +87,17 @@ function createFakeDatabaseFile(disk: FakeDisk): FakeDatabaseFile {
   function createDatabase(connection: Connection): Database {
     return {
       executeQuery: <Row>(statement: SqlStatement) =>
-        runOperation('executeQuery', () =>
-          READ_ONLY_SQL.test(statement.sql)
+        runOperation('executeQuery', async () => {
+          await deferCall()
+          return READ_ONLY_SQL.test(statement.sql)
             ? executeStatement<Row>(connection, statement)
             : runWrite(() => executeStatement<Row>(connection, statement))
-        ),
+        }),
       executeBatch: (statements) =>
-        runOperation('executeBatch', () =>
+        runOperation('executeBatch', async () => {
+          await deferCall()
           runWrite(() => executeTransaction(connection, statements))
-        ),
+        }),
     }
   }
 
@@ -108,11 +119,12 @@ function createFakeDatabaseFile(disk: FakeDisk): FakeDatabaseFile {
 }
 
 export function createFakeDatabaseProvider(
-  disk = createFakeDisk()
+  disk = createFakeDisk(),
+  deferCall: DeferCall = () => Promise.resolve()
 ): FakeDatabaseProvider {
   const files = {
-    library: createFakeDatabaseFile(disk),
-    history: createFakeDatabaseFile(disk),
+    library: createFakeDatabaseFile(disk, deferCall),
+    history: createFakeDatabaseFile(disk, deferCall),
   }
   return { ...files, openDatabase: (name) => files[name].openDatabase() }
 }

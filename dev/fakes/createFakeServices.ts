@@ -12,7 +12,10 @@ import {
 } from './createFakeCloudSync'
 import { createFakeConnectivity } from './createFakeConnectivity'
 import { createFakeCrashReporter } from './createFakeCrashReporter'
-import { createFakeDatabaseProvider } from './createFakeDatabaseProvider'
+import {
+  createFakeDatabaseProvider,
+  type DeferCall,
+} from './createFakeDatabaseProvider'
 import { createFakeDevice, type DeviceOptions } from './createFakeDevice'
 import { createFakeFilePicker, type FileDialog } from './createFakeFilePicker'
 import { createFakeFileStorage } from './createFakeFileStorage'
@@ -47,6 +50,7 @@ export interface FakeServicesOptions
   /** Reaches the sync server, which is unreachable by default. */
   fetch?: FetchFunction
   apiBaseUrl?: string
+  deferDatabaseCall?: DeferCall
 }
 
 export function createFakeServices(
@@ -76,7 +80,10 @@ export function createFakeServices(
     }),
     connectivity,
     crashReporter: createFakeCrashReporter(),
-    databaseProvider: createFakeDatabaseProvider(disk),
+    databaseProvider: createFakeDatabaseProvider(
+      disk,
+      options.deferDatabaseCall
+    ),
     device,
     disk,
     filePicker: createFakeFilePicker(fileStorage, fileDialog),

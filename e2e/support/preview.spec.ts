@@ -34,21 +34,14 @@ test('shares the purchase with a second device', async ({
   ).toMatchObject({ isPremium: true })
 })
 
-test.describe('control panel', () => {
-  test.use({ viewport: { width: 1440, height: 920 } })
+test('keeps the device storage across a reload', async ({ page }) => {
+  const talkTab = page.frameLocator('iframe').getByRole('tab', { name: 'Talk' })
+  await page.setViewportSize({ width: 1440, height: 920 })
+  await page.goto('/')
+  await page.getByRole('button', { name: 'Load sample data' }).click()
+  await talkTab.waitFor()
 
-  const getTalkTab = (page) =>
-    page.frameLocator('iframe').getByRole('tab', { name: 'Talk' })
+  await page.reload()
 
-  test.beforeEach(async ({ page }) => {
-    await page.goto('/')
-    await page.getByRole('button', { name: 'Load sample data' }).click()
-    await getTalkTab(page).waitFor()
-  })
-
-  test('keeps the device storage across a reload', async ({ page }) => {
-    await page.reload()
-
-    await expect(getTalkTab(page)).toBeVisible()
-  })
+  await expect(talkTab).toBeVisible()
 })

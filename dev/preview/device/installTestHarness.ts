@@ -8,6 +8,7 @@ import {
   SYNC_SERVER_OPTIONS,
 } from '../browser/browserServiceOptions'
 import { loadSqlJs } from '../browser/loadSqlJs'
+import { waitForNextTask } from '../browser/waitForNextTask'
 import { createAppHost, type AppHost } from './createAppHost'
 import { loadSharedAccounts } from './loadSharedAccounts'
 
@@ -37,6 +38,7 @@ export async function installTestHarness(root: Root): Promise<void> {
     const { services } = await createSeededServices({
       ...seed,
       ...loadSharedAccounts(),
+      deferDatabaseCall: waitForNextTask,
       ...(seed.usesBrowserMedia && BROWSER_MEDIA_DRIVERS),
       ...(seed.usesSyncServer && SYNC_SERVER_OPTIONS),
       speechSynthesizer: { mode: 'timed', ...seed.speechSynthesizer },

@@ -7,6 +7,7 @@ import {
   SYNC_SERVER_OPTIONS,
 } from '../browser/browserServiceOptions'
 import { loadSqlJs } from '../browser/loadSqlJs'
+import { waitForNextTask } from '../browser/waitForNextTask'
 import { createAppHost } from './createAppHost'
 import { loadSharedAccounts } from './loadSharedAccounts'
 import { persistDevice } from './persistDevice'
@@ -18,6 +19,7 @@ export async function startPreviewDevice(root: Root): Promise<void> {
     ...BROWSER_MEDIA_DRIVERS,
     ...SYNC_SERVER_OPTIONS,
     ...loadSharedAccounts(),
+    deferDatabaseCall: waitForNextTask,
     platform: getUrlOption('platform'),
     languageTags: [getUrlOption('language')],
     speechSynthesizer: { mode: 'timed' },

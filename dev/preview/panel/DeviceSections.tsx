@@ -20,6 +20,7 @@ export function DeviceSection({
           'Reset device': resetDevice,
         }}
       />
+      <p>The sample recordings are silent.</p>
       <Select
         label="Platform"
         options={URL_OPTIONS.platform}

@@ -40,6 +40,7 @@ export function PreviewPage(): ReactNode {
             {isSecondDeviceOpen ? 'Close second device' : 'Open second device'}
           </button>
         </header>
+        {!device && <p>Starting the app…</p>}
         {device && (
           <div className="sections">
             <CallSection {...device} />
