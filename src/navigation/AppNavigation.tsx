@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native'
 import { useState, type ReactElement } from 'react'
 import { StatusBar } from 'react-native'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { PurchaseConfirmationProvider } from '@/screens/paywall/PurchaseConfirmationProvider'
 import { RootNavigator } from './RootNavigator'
 import { UnsavedWorkContext } from './UnsavedWorkContext'
 import { useNavigationTheme } from './useNavigationTheme'
@@ -16,7 +17,9 @@ export function AppNavigation(): ReactElement {
       <StatusBar barStyle={theme.dark ? 'light-content' : 'dark-content'} />
       {/* A preview ends with its screen, which has the button that stops it. */}
       <NavigationContainer theme={theme} onStateChange={playback.stopPreview}>
-        <RootNavigator />
+        <PurchaseConfirmationProvider>
+          <RootNavigator />
+        </PurchaseConfirmationProvider>
       </NavigationContainer>
     </UnsavedWorkContext>
   )

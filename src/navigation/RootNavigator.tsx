@@ -24,6 +24,7 @@ import { RecorderScreen } from '@/screens/recorder/RecorderScreen'
 import { RecordingEditorScreen } from '@/screens/recording-editor/RecordingEditorScreen'
 import { useSetting } from '@/screens/shared/useSetting'
 import { TypingScreen } from '@/screens/typing/TypingScreen'
+import { VoicePickerScreen } from '@/screens/voices/VoicePickerScreen'
 import { getScreenTitle } from './getScreenTitle'
 import { HeaderCloseButton } from './HeaderCloseButton'
 import { TabNavigator } from './TabNavigator'
@@ -78,6 +79,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Legal" component={LegalScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
       <Stack.Screen name="Typing" component={TypingScreen} />
+      <Stack.Screen name="VoicePicker" component={VoicePickerScreen} />
       <Stack.Group screenOptions={TASK_OPTIONS}>
         <Stack.Screen name="LargeText" component={LargeTextScreen} />
         <Stack.Screen name="PhraseEditor" component={PhraseEditorScreen} />

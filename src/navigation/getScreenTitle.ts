@@ -21,6 +21,7 @@ const FIXED_TITLE_KEYS = {
   RecordingEditor: 'navigation.titles.editRecording',
   Tabs: 'common.appName',
   Typing: 'navigation.titles.typing',
+  VoicePicker: 'navigation.titles.voicePicker',
 } as const
 
 export function getScreenTitle(route: StackRoute, t: TFunction): string {

@@ -15,7 +15,13 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined
   LargeText: { text: string }
   CallAudio: undefined
-  PhraseEditor: { phraseId?: string; initialText?: string }
+  PhraseEditor: {
+    phraseId?: string
+    initialText?: string
+    /** The result of `VoicePicker`. A null id removes the override. */
+    pickedVoice?: { id: string | null }
+  }
+  VoicePicker: { voiceId: string | null }
   Recorder: { draftId: string } | undefined
   RecordingEditor: { recordingId: string }
   Favourites: undefined

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { AppText } from './AppText'
+import { Button } from './Button'
+import { ModalCard } from './ModalCard'
+import { spacing } from './theme/tokens'
+import type { ModalState } from './useModal'
+
+interface MessageDialogProps {
+  modal: ModalState
+  title: string
+  message: string
+}
+
+export function MessageDialog({
+  modal,
+  title,
+  message,
+}: MessageDialogProps): ReactElement {
+  const { t } = useTranslation()
+
+  return (
+    <ModalCard modal={modal} title={title} position="center">
+      <AppText color="textMuted">{message}</AppText>
+      <Button
+        label={t('common.ok')}
+        onPress={modal.close}
+        style={styles.button}
+      />
+    </ModalCard>
+  )
+}
+
+const styles = StyleSheet.create({
+  button: { marginTop: spacing.md },
+})
