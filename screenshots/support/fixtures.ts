@@ -1,5 +1,7 @@
 import path from 'node:path'
+import { expect } from '@playwright/test'
 import { PROJECT_ROOT } from '../../e2e/support/createBaseConfig'
+import { findAccessibilityViolations } from '../../e2e/support/findAccessibilityViolations'
 import { test as appTest } from '../../e2e/support/fixtures'
 
 /** Playwright cannot fast-forward animations that JavaScript drives. */
@@ -10,7 +12,10 @@ export interface ScreenshotOptions {
 }
 
 interface ScreenshotFixtures {
-  /** Writes `build/screenshots/<name>.<project>.png`. */
+  /**
+   * Writes `build/screenshots/<name>.<project>.png`, and fails the test if axe
+   * finds a WCAG A or AA violation in that state.
+   */
   captureScreenshot: (name: string) => Promise<void>
 }
 
@@ -33,7 +38,8 @@ export const test = appTest.extend<ScreenshotOptions & ScreenshotFixtures>({
         ),
         animations: 'disabled',
       })
+      expect.soft(await findAccessibilityViolations(page), name).toEqual([])
     }),
 })
 
-export { expect } from '@playwright/test'
+export { expect }

@@ -1,8 +1,12 @@
 import { flushSync } from 'react-dom'
 import type { Root } from 'react-dom/client'
+import { enableScreens } from 'react-native-screens'
 import type { FakeServices } from '@dev/fakes/FakeServices'
 import { simulateProcessExit } from '@dev/fakes/simulateProcessExit'
 import { App } from '../../../App'
+
+// On by default on a phone. Without it, hidden tabs keep their keyboard focus.
+enableScreens()
 
 export interface AppHost {
   services: FakeServices
