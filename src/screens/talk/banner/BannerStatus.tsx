@@ -1,0 +1,75 @@
+import type { ComponentProps, ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Icon, type IconName } from '@/components/Icon'
+import { IconCircle } from '@/components/IconCircle'
+import type { ColorName } from '@/components/theme/themes'
+import { iconSizes, spacing } from '@/components/theme/tokens'
+import { useFontScale } from '../useFontScale'
+
+/** Above this scale the title needs the width of the icon. */
+const MAX_ICON_FONT_SCALE = 1.3
+
+interface BannerStatusProps {
+  iconProps: ComponentProps<typeof IconCircle>
+  title: string
+  titleColor?: ColorName
+  titleIcon?: IconName
+  caption: string
+  captionColor?: ColorName
+  hasCaption: boolean
+}
+
+export function BannerStatus({
+  iconProps,
+  title,
+  titleColor,
+  titleIcon,
+  caption,
+  captionColor = titleColor,
+  hasCaption,
+}: BannerStatusProps): ReactElement {
+  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE
+
+  return (
+    <View style={[styles.status, hasCaption && styles.captionedStatus]}>
+      {hasIcon && <IconCircle {...iconProps} size={hasCaption ? 40 : 32} />}
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <AppText
+            variant="bodyStrong"
+            color={titleColor}
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          {titleIcon && (
+            <Icon name={titleIcon} size={iconSizes.sm} color={titleColor} />
+          )}
+        </View>
+        {hasCaption && (
+          <AppText variant="caption" color={captionColor}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  status: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingLeft: 10,
+    paddingRight: spacing.xxs,
+  },
+  captionedStatus: { paddingVertical: spacing.sm },
+  text: { flex: 1 },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  title: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+})

@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+import { useStore } from 'zustand'
+import { AppText } from '@/components/AppText'
+import { PressableSurface } from '@/components/PressableSurface'
+import { spacing, typography } from '@/components/theme/tokens'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { getRowHeight } from '../getTalkLayout'
+import { getExcerpt } from '../transcript/textPages'
+import { useFontScale } from '../useFontScale'
+
+/** More typed text than this is omitted, to show what the suggestion adds. */
+const MAX_TYPED_PREFIX_LENGTH = 10
+
+export function LineSuggestion({ line }: { line: string }): ReactElement {
+  const { t } = useTranslation()
+  const { composer, services } = useRuntime()
+  const fontScale = useFontScale()
+  const wordIndex = useStore(
+    composer.store,
+    ({ text }) => line.lastIndexOf(' ', text.length - 1) + 1
+  )
+  const label =
+    wordIndex > MAX_TYPED_PREFIX_LENGTH ? `… ${line.slice(wordIndex)}` : line
+  const lineCount = Math.floor(
+    getRowHeight(fontScale) / (typography.captionStrong.lineHeight * fontScale)
+  )
+
+  function selectLine(): void {
+    composer.replaceDraft(line)
+    services.haptics.triggerFeedback('selection')
+  }
+
+  return (
+    <PressableSurface
+      aria-label={t('talk.suggestions.line', { line })}
+      color="accentTint"
+      pressedColor="accentTintPressed"
+      onPress={selectLine}
+      style={styles.suggestion}
+    >
+      <AppText
+        variant="captionStrong"
+        color="accentText"
+        numberOfLines={lineCount}
+      >
+        {getExcerpt(label)}
+      </AppText>
+    </PressableSurface>
+  )
+}
+
+const styles = StyleSheet.create({
+  suggestion: {
+    flexGrow: 1,
+    flexBasis: '36%',
+    justifyContent: 'center',
+    paddingHorizontal: spacing.sm,
+  },
+})

@@ -1,0 +1,99 @@
+import { memo, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Pressable, View } from 'react-native'
+import { Button } from '@/components/Button'
+import { IconButton } from '@/components/IconButton'
+import { createThemedStyles } from '@/components/theme/createThemedStyles'
+import { radii, sizes, spacing } from '@/components/theme/tokens'
+import type { Line } from '@/features/playback/Line'
+import { SECTION_GAP } from '../getTalkLayout'
+import { useSpeakLine } from '../useSpeakLine'
+import { getLineText } from './getLineText'
+import { LineCaption } from './LineCaption'
+import { LineText } from './LineText'
+import { getExcerpt } from './textPages'
+
+/** Shared by all rows: a repeat scrolls another row under a repeated tap. */
+const REPEAT_SOURCE_ID = 'transcript:repeat'
+const ICON_SIZE = 20
+
+interface LineRowProps {
+  line: Line
+  onOpenMenu: (line: Line) => void
+}
+
+export const LineRow = memo(function LineRow({
+  line,
+  onOpenMenu,
+}: LineRowProps): ReactElement {
+  const { t } = useTranslation()
+  const styles = useStyles()
+  const speakLine = useSpeakLine()
+  const text = getExcerpt(getLineText(line))
+  const repeatLine = (): void => speakLine(line.content, REPEAT_SOURCE_ID)
+
+  return (
+    <View testID="transcript-line" style={[styles.row, styles[line.status]]}>
+      <Pressable
+        // The buttons beside it serve a hardware keyboard.
+        tabIndex={-1}
+        accessibilityActions={[
+          { name: 'repeat', label: t('talk.menu.repeat') },
+        ]}
+        onAccessibilityAction={repeatLine}
+        onLongPress={repeatLine}
+        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+      >
+        <LineText line={line} />
+        <LineCaption line={line} />
+      </Pressable>
+      {line.status === 'failed' ? (
+        <Button
+          size="compact"
+          variant="raised"
+          label={t('common.retry')}
+          aria-label={t('talk.line.retry', { text })}
+          onPress={repeatLine}
+        />
+      ) : (
+        <IconButton
+          icon="rotate-ccw"
+          iconSize={ICON_SIZE}
+          label={t('talk.line.repeat', { text })}
+          onPress={repeatLine}
+        />
+      )}
+      <IconButton
+        icon="ellipsis"
+        iconSize={ICON_SIZE}
+        label={t('talk.line.more', { text })}
+        onPress={() => onOpenMenu(line)}
+      />
+    </View>
+  )
+})
+
+const useStyles = createThemedStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    // The end of a tall line is the part that stays on screen.
+    alignItems: 'flex-end',
+    marginTop: SECTION_GAP,
+    paddingVertical: spacing.sm - 1,
+    paddingRight: spacing.xxs,
+    borderWidth: 1,
+    borderColor: colors.transparent,
+    borderRadius: radii.card,
+  },
+  queued: { borderColor: colors.controlBorder, borderStyle: 'dashed' },
+  speaking: { backgroundColor: colors.accentTint },
+  spoken: { backgroundColor: colors.surface },
+  stopped: { backgroundColor: colors.surface },
+  failed: { backgroundColor: colors.dangerTint },
+  content: {
+    flex: 1,
+    paddingLeft: sizes.cardPadding,
+    paddingRight: spacing.xxs,
+  },
+  pressed: { opacity: 0.6 },
+}))

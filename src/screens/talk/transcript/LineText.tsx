@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react'
+import { Text } from 'react-native'
+import { useStore } from 'zustand'
+import { AppText } from '@/components/AppText'
+import { createThemedStyles } from '@/components/theme/createThemedStyles'
+import type { Line } from '@/features/playback/Line'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { getLineText } from './getLineText'
+import { findPage } from './textPages'
+
+/** A long line shows only the page that holds the spoken word. */
+export function LineText({ line }: { line: Line }): ReactElement {
+  const styles = useStyles()
+  const wordRange = useStore(
+    useRuntime().playback.transcript.store,
+    ({ spokenWord }) =>
+      spokenWord?.lineId === line.id ? spokenWord.range : null
+  )
+  const text = getLineText(line)
+  const page = findPage(text, wordRange?.start ?? 0)
+  const wordStart = wordRange?.start ?? page.end
+  const wordEnd = Math.min(wordRange?.end ?? page.end, page.end)
+
+  return (
+    <AppText
+      variant="speech"
+      color={line.status === 'queued' ? 'textMuted' : 'text'}
+    >
+      {page.start > 0 && '… '}
+      {text.slice(page.start, wordStart)}
+      {wordRange && (
+        <Text testID="spoken-word" style={styles.spokenWord}>
+          {text.slice(wordStart, wordEnd)}
+        </Text>
+      )}
+      {text.slice(wordEnd, page.end)}
+      {page.end < text.length && '…'}
+    </AppText>
+  )
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  // Padding or another weight would reflow the line.
+  spokenWord: {
+    color: colors.onAccent,
+    backgroundColor: colors.accent,
+    borderRadius: 4,
+  },
+}))

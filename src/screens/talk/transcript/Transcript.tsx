@@ -1,0 +1,35 @@
+import { memo, type ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { useStore } from 'zustand'
+import { useModal } from '@/components/useModal'
+import type { Line } from '@/features/playback/Line'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { SECTION_GAP } from '../getTalkLayout'
+import { EmptyTranscript } from './EmptyTranscript'
+import { LineList } from './LineList'
+import { LineMenu } from './LineMenu'
+import { PendingGreeting } from './PendingGreeting'
+
+export const Transcript = memo(function Transcript(): ReactElement {
+  const lines = useStore(
+    useRuntime().playback.transcript.store,
+    (state) => state.lines
+  )
+  const menu = useModal<Line>()
+
+  return (
+    <View testID="transcript" style={styles.transcript}>
+      {lines.length > 0 ? (
+        <LineList lines={lines} onOpenMenu={menu.open} />
+      ) : (
+        <EmptyTranscript />
+      )}
+      <PendingGreeting />
+      <LineMenu menu={menu} />
+    </View>
+  )
+})
+
+const styles = StyleSheet.create({
+  transcript: { flex: 1, gap: SECTION_GAP },
+})

@@ -1,0 +1,5 @@
+import type { Line } from '@/features/playback/Line'
+
+export function getLineText({ content }: Line): string {
+  return content.kind === 'recording' ? content.title : content.text
+}
