@@ -1,3 +1,4 @@
+import type { Pronunciation } from '@/features/settings/settingsSchema'
 import type { OutputFailure } from '@/services/audio-output/AudioOutput'
 import type { StoragePath } from '@/services/file-storage/FileStorage'
 
@@ -8,6 +9,8 @@ export interface TextContent {
   voiceId?: string | null
   /** Scales the user's rate for this line only. */
   rateMultiplier?: number
+  /** Replaces the user's pronunciation list for this text only. */
+  pronunciations?: readonly Pronunciation[]
 }
 
 export interface RecordingContent {

@@ -75,7 +75,8 @@ export function* createSteps(
     yield createFileStep(content, context)
     return
   }
-  const { pronunciations } = context.settings.store.getState()
+  const pronunciations =
+    content.pronunciations ?? context.settings.store.getState().pronunciations
   for (const engineText of createEngineTexts(content.text, pronunciations)) {
     yield createUtteranceStep(engineText, content, context)
   }
