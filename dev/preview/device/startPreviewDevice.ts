@@ -1,6 +1,7 @@
 import type { Root } from 'react-dom/client'
 import { createFakeServices } from '@dev/fakes/createFakeServices'
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
+import { SAMPLE_HISTORY } from '@dev/sample-data/sampleHistory'
 import { seedAppData } from '@dev/sample-data/seedAppData'
 import {
   BROWSER_MEDIA_DRIVERS,
@@ -44,7 +45,10 @@ export async function startPreviewDevice(root: Root): Promise<void> {
     loadSampleData: async () => {
       killApp()
       try {
-        await seedAppData(services, SAMPLE_LIBRARY)
+        await seedAppData(services, {
+          ...SAMPLE_LIBRARY,
+          history: SAMPLE_HISTORY,
+        })
       } finally {
         await launchApp()
       }
