@@ -1,5 +1,5 @@
 import type { CallSession } from '@/features/calls/CallState'
-import type { Database, SqlStatement } from '@/services/database/Database'
+import type { SqlStatement } from '@/services/database/Database'
 import type { HistoryConnection } from './createHistoryConnection'
 import type { SpokenLine } from './HistorySession'
 import {
@@ -55,15 +55,17 @@ export function createHistoryWriter(
     }).catch(onWriteError)
   }
 
-  async function commitDeletion(
-    database: Database,
+  async function deleteSessions(
     statements: SqlStatement[],
     sessionIds: Iterable<string>
   ): Promise<void> {
-    await database.executeBatch(statements)
-    for (const sessionId of sessionIds) deletedIds.add(sessionId)
-    onChange('sessionsDeleted')
-    await purgeDeletedText(database)
+    await runOperation(async (database) => {
+      await database.executeBatch(statements)
+      for (const sessionId of sessionIds) deletedIds.add(sessionId)
+      onChange('sessionsDeleted')
+    })
+    // A separate operation, so that the listeners' reads do not wait for it.
+    await runOperation(purgeDeletedText)
   }
 
   return {
@@ -79,13 +81,8 @@ export function createHistoryWriter(
         createEndStatement(session.id, endedAt),
       ]),
     deleteSession: (sessionId) =>
-      runOperation((database) =>
-        commitDeletion(database, createDeleteStatements(sessionId), [sessionId])
-      ),
-    deleteAllSessions: () =>
-      runOperation((database) =>
-        commitDeletion(database, DELETE_ALL_STATEMENTS, writtenIds)
-      ),
+      deleteSessions(createDeleteStatements(sessionId), [sessionId]),
+    deleteAllSessions: () => deleteSessions(DELETE_ALL_STATEMENTS, writtenIds),
     clearDeletedIds: () => deletedIds.clear(),
   }
 }

@@ -1,6 +1,19 @@
 import type { Database } from '@/services/database/Database'
 
-/** Android can use a write-ahead log, which keeps old pages until truncated. */
+const PURGE_STATEMENTS = [
+  // secure_delete zeroes a deleted row, but not the copy that SQLite can leave
+  // in the unused part of a page when it moves the row to rebalance a table.
+  'VACUUM',
+  // Android can use a write-ahead log, which keeps old pages until truncated.
+  'PRAGMA wal_checkpoint(TRUNCATE)',
+]
+
+/**
+ * Never rejects, because the rows are already deleted. VACUUM needs free disk
+ * space; after a failure, the next deletion purges for both.
+ */
 export async function purgeDeletedText(database: Database): Promise<void> {
-  await database.executeQuery({ sql: 'PRAGMA wal_checkpoint(TRUNCATE)' })
+  for (const sql of PURGE_STATEMENTS) {
+    await database.executeQuery({ sql }).catch(() => undefined)
+  }
 }

@@ -1,0 +1,64 @@
+import type { Page } from '@playwright/test'
+import {
+  createNumberedPhrases,
+  SAMPLE_LIBRARY,
+} from '@dev/sample-data/sampleData'
+import { clickButton } from '../e2e/support/libraryActions'
+import { test } from './support/fixtures'
+
+async function openGreetings(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: /Settings|Réglages/ }).click()
+  await page
+    .getByRole('button', { name: /Greeting and Goodbye|Bonjour et Au revoir/ })
+    .click()
+}
+
+test('filled slots', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(SAMPLE_LIBRARY)
+  await openGreetings(page)
+  await clickButton(page, 'Change Goodbye')
+  await captureScreenshot('greetings-picker')
+  await page.getByRole('radio', { name: 'Recordings' }).click()
+  await captureScreenshot('greetings-picker-recordings')
+  await page.getByRole('radio', { name: /Love you/ }).click()
+  await captureScreenshot('greetings-recording')
+  await clickButton(page, 'Clear Goodbye')
+  await captureScreenshot('greetings')
+})
+
+test('empty slots', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ isPremium: true })
+  await openGreetings(page)
+  await captureScreenshot('greetings-empty')
+  await clickButton(page, 'Pick from Library: Greeting')
+  await captureScreenshot('greetings-picker-empty')
+})
+
+test('free limit', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ phrases: createNumberedPhrases(10) })
+  await openGreetings(page)
+  await clickButton(page, 'Use this Greeting')
+  await clickButton(page, 'Close')
+  await captureScreenshot('greetings-limit')
+})
+
+test('Android', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({
+    ...SAMPLE_LIBRARY,
+    isPremium: true,
+    platform: 'android',
+    settings: { autoPlayGreeting: true },
+  })
+  await openGreetings(page)
+  await captureScreenshot('greetings-android')
+})
+
+test('French', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({
+    ...SAMPLE_LIBRARY,
+    languageTags: ['fr-FR'],
+    settings: { goodbyeRef: null },
+  })
+  await openGreetings(page)
+  await captureScreenshot('greetings-french')
+})

@@ -1,0 +1,82 @@
+import type { Page } from '@playwright/test'
+import { SAMPLE_HISTORY } from '@dev/sample-data/sampleHistory'
+import { clickButton } from '../e2e/support/libraryActions'
+import { test } from './support/fixtures'
+
+const SAVED_CALLS = { isPremium: true, history: SAMPLE_HISTORY }
+
+async function openHistory(page: Page): Promise<void> {
+  await page.getByRole('tab', { name: /History|Historique/ }).click()
+}
+
+test('saved calls', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ ...SAVED_CALLS, speechSynthesizer: { mode: 'manual' } })
+  await openHistory(page)
+  await captureScreenshot('history-list')
+  await clickButton(page, 'Delete all')
+  await captureScreenshot('history-delete-all')
+  await clickButton(page, 'Cancel')
+  await page.getByRole('button', { name: /Is my prescription/ }).click()
+  await clickButton(page, 'Play Is my prescription ready to collect?')
+  await captureScreenshot('history-session')
+  await clickButton(page, 'Delete call')
+  await captureScreenshot('history-session-delete')
+})
+
+test('during a call', async ({ page, openApp, captureScreenshot }) => {
+  const app = await openApp({ ...SAVED_CALLS, settings: { autoJoin: true } })
+  await app.evaluate(({ callObserver }) => callObserver.connectCall())
+  await openHistory(page)
+  await captureScreenshot('history-in-call')
+  await page.getByRole('button', { name: /Nothing was said/ }).click()
+  await captureScreenshot('history-session-empty')
+})
+
+test('plans and settings', async ({ page, openApp, captureScreenshot }) => {
+  const settings = { keepHistory: false }
+  for (const [state, options] of Object.entries({
+    locked: {},
+    'locked-saved': { history: SAMPLE_HISTORY },
+    empty: { isPremium: true },
+    off: { isPremium: true, settings },
+    'off-saved': { ...SAVED_CALLS, settings },
+    french: { ...SAVED_CALLS, languageTags: ['fr-FR'] as [string] },
+  })) {
+    await openApp(options)
+    await openHistory(page)
+    await captureScreenshot(`history-${state}`)
+  }
+})
+
+test('loading', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({
+    isPremium: true,
+    beforeMount: ({ databaseProvider }) =>
+      databaseProvider.history.suspendCalls(),
+  })
+  await openHistory(page)
+  await captureScreenshot('history-loading')
+})
+
+test('read failure', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({
+    isPremium: true,
+    beforeMount: ({ databaseProvider }) =>
+      databaseProvider.history.failAllCalls(),
+  })
+  await openHistory(page)
+  await captureScreenshot('history-error')
+})
+
+test('write failure', async ({ page, openApp, captureScreenshot }) => {
+  const app = await openApp({
+    ...SAVED_CALLS,
+    settings: { autoJoin: true },
+    disk: { isFull: true },
+  })
+  await app.evaluate(({ callObserver }) =>
+    callObserver.endCall(callObserver.connectCall())
+  )
+  await openHistory(page)
+  await captureScreenshot('history-write-failed')
+})

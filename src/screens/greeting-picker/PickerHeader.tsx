@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { IconButton } from '@/components/IconButton'
+import { SearchField } from '@/components/SearchField'
+import { SegmentedControl } from '@/components/SegmentedControl'
+import { spacing } from '@/components/theme/tokens'
+import type { LibraryFilter } from '@/screens/library/useLibraryFilter'
+import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
+
+const ITEM_TYPES = ['phrase', 'recording'] as const
+
+interface PickerHeaderProps {
+  filter: LibraryFilter
+  onCreate: () => void
+}
+
+export function PickerHeader({
+  filter: { itemType, itemCount, query, setItemType, setQuery },
+  onCreate,
+}: PickerHeaderProps): ReactElement {
+  const { t } = useTranslation()
+
+  return (
+    <View style={styles.header}>
+      <SegmentedControl
+        label={t('library.itemType')}
+        options={ITEM_TYPES.map((value) => ({
+          value,
+          label: t(`library.${value}.segment`),
+        }))}
+        value={itemType}
+        onValueChange={setItemType}
+      />
+      {itemCount > 0 && (
+        <View style={styles.toolbar}>
+          <View style={styles.search}>
+            <SearchField
+              label={t(`library.${itemType}.search`)}
+              value={query}
+              onChangeText={setQuery}
+            />
+          </View>
+          <IconButton
+            variant="tinted"
+            icon="plus"
+            label={t(`library.${itemType}.create`)}
+            onPress={onCreate}
+          />
+        </View>
+      )}
+      <PlaybackFailureNotice />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: { gap: spacing.md, paddingBottom: spacing.md },
+  toolbar: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  search: { flex: 1 },
+})

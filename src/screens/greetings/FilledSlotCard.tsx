@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import { Button } from '@/components/Button'
+import { Card } from '@/components/Card'
+import { IconCircle } from '@/components/IconCircle'
+import { RowContent } from '@/components/RowContent'
+import type { GreetingSlot } from '@/features/greetings/GreetingSlot'
+import type { LibraryItem } from '@/features/library/LibraryItem'
+import { getItemContent } from '@/features/playback/getItemContent'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { formatRecordingDetails } from '@/screens/library/formatRecording'
+import { ItemBadges } from '@/screens/library/ItemBadges'
+import { PreviewButton } from '@/screens/shared/PreviewButton'
+import { SlotActions } from './SlotActions'
+
+const MAX_TEXT_LINE_COUNT = 8
+
+interface FilledSlotCardProps {
+  slot: GreetingSlot
+  item: LibraryItem
+}
+
+export function FilledSlotCard({
+  slot,
+  item,
+}: FilledSlotCardProps): ReactElement {
+  const { t, i18n } = useTranslation()
+  const navigation = useNavigation()
+  const { greetings, playback } = useRuntime()
+
+  function clearSlot(): void {
+    // The button that stops a preview disappears with this card.
+    playback.stopPreview()
+    greetings.setSlotItem(slot, null)
+  }
+
+  return (
+    <Card>
+      {item.type === 'phrase' ? (
+        <AppText variant="speech" numberOfLines={MAX_TEXT_LINE_COUNT}>
+          {item.text}
+        </AppText>
+      ) : (
+        <RowContent
+          icon={<IconCircle icon="mic" />}
+          title={item.title}
+          caption={formatRecordingDetails(item, i18n)}
+          badge={<ItemBadges item={item} />}
+        />
+      )}
+      <SlotActions>
+        <PreviewButton
+          content={getItemContent(item)}
+          disabled={
+            item.type === 'recording' && item.mediaState !== 'available'
+          }
+        />
+        <Button
+          size="compact"
+          variant="text"
+          label={t('greetings.change')}
+          aria-label={t(`greetings.${slot}.change`)}
+          onPress={() => navigation.navigate('GreetingPicker', { slot })}
+        />
+        <Button
+          size="compact"
+          variant="plain"
+          label={t('greetings.clear')}
+          aria-label={t(`greetings.${slot}.clear`)}
+          onPress={clearSlot}
+        />
+      </SlotActions>
+    </Card>
+  )
+}

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
+import { Screen } from '@/components/Screen'
+import { spacing } from '@/components/theme/tokens'
+import type { StackScreenProps } from '@/navigation/types'
+import { LockedState } from '@/screens/history/LockedState'
+import { useIsPremium } from '@/screens/shared/useIsPremium'
+import { SessionDetails } from './SessionDetails'
+
+export function HistorySessionScreen({
+  route,
+}: StackScreenProps<'HistorySession'>): ReactElement {
+  const isPremium = useIsPremium()
+
+  return (
+    <Screen variant="stack" contentStyle={styles.content}>
+      {isPremium ? (
+        <SessionDetails sessionId={route.params.sessionId} />
+      ) : (
+        <LockedState hasSessions />
+      )}
+    </Screen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.md },
+})

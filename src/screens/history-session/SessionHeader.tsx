@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { IconButton } from '@/components/IconButton'
+import { sizes, spacing } from '@/components/theme/tokens'
+import type { SessionSummary } from '@/features/history/HistorySession'
+import { formatClockTime } from '@/i18n/formatDate'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { formatDay, formatSessionTotals } from '@/screens/history/formatSession'
+import { useIsSessionOpen } from '@/screens/history/useIsSessionOpen'
+
+interface SessionHeaderProps {
+  session: SessionSummary
+  onDelete: () => void
+}
+
+export function SessionHeader({
+  session,
+  onDelete,
+}: SessionHeaderProps): ReactElement {
+  const { t, i18n } = useTranslation()
+  const { uses24HourClock } = useRuntime().services.device
+  const isOpen = useIsSessionOpen(session.id)
+  const time = formatClockTime(
+    session.startedAt,
+    i18n.language,
+    uses24HourClock
+  )
+
+  return (
+    <View style={styles.header}>
+      <View style={styles.text}>
+        <AppText role="heading" aria-level={2} variant="title">
+          {formatDay(session.startedAt, i18n)}
+        </AppText>
+        <AppText variant="callout" color="textMuted">
+          {`${time} · ${formatSessionTotals(session, isOpen, t)}`}
+        </AppText>
+      </View>
+      <IconButton
+        icon="trash-2"
+        variant="dangerText"
+        label={t('history.deleteOne.button')}
+        onPress={onDelete}
+      />
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.xxs,
+    paddingRight: sizes.cardPadding,
+    paddingBottom: spacing.lg,
+  },
+  text: { flex: 1, gap: 2 },
+})
