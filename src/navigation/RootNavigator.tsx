@@ -23,6 +23,7 @@ import { PronunciationEditorScreen } from '@/screens/pronunciation-editor/Pronun
 import { RecorderScreen } from '@/screens/recorder/RecorderScreen'
 import { RecordingEditorScreen } from '@/screens/recording-editor/RecordingEditorScreen'
 import { useSetting } from '@/screens/shared/useSetting'
+import { HoldMessageEditorScreen } from '@/screens/typing/HoldMessageEditorScreen'
 import { TypingScreen } from '@/screens/typing/TypingScreen'
 import { VoicePickerScreen } from '@/screens/voices/VoicePickerScreen'
 import { getScreenTitle } from './getScreenTitle'
@@ -81,6 +82,10 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Typing" component={TypingScreen} />
       <Stack.Screen name="VoicePicker" component={VoicePickerScreen} />
       <Stack.Group screenOptions={TASK_OPTIONS}>
+        <Stack.Screen
+          name="HoldMessageEditor"
+          component={HoldMessageEditorScreen}
+        />
         <Stack.Screen name="LargeText" component={LargeTextScreen} />
         <Stack.Screen name="PhraseEditor" component={PhraseEditorScreen} />
         <Stack.Screen

@@ -13,6 +13,7 @@ const FIXED_TITLE_KEYS = {
   Favourites: 'navigation.titles.favourites',
   Greetings: 'navigation.titles.greetings',
   HistorySession: 'common.tabs.history',
+  HoldMessageEditor: 'navigation.titles.holdMessage',
   LargeText: 'navigation.titles.largeText',
   Licenses: 'navigation.titles.licenses',
   Onboarding: 'common.appName',

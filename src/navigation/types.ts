@@ -29,6 +29,7 @@ export type RootStackParamList = {
   GreetingPicker: { slot: GreetingSlot }
   HistorySession: { sessionId: string }
   Typing: undefined
+  HoldMessageEditor: undefined
   PronunciationEditor: { word?: string }
   CloudSync: undefined
   Paywall: undefined

@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { ScrollScreen } from '@/components/ScrollScreen'
+import { spacing } from '@/components/theme/tokens'
+import { config } from '@/config'
+import type { StackScreenProps } from '@/navigation/types'
+import { useProviderNames } from './useProviderNames'
+
+const SECTION_KEYS = {
+  privacy: [
+    'privacy.typing',
+    'privacy.calls',
+    'privacy.sync',
+    'privacy.backups',
+    ...(config.sentryDsn ? (['privacy.crashReports'] as const) : []),
+    'privacy.purchases',
+    'privacy.deletion',
+  ],
+  terms: [
+    'terms.emergencies',
+    'terms.content',
+    'terms.subscription',
+    'terms.expiry',
+    'terms.warranty',
+    'terms.licenses',
+  ],
+} as const
+
+export function LegalScreen({
+  route,
+}: StackScreenProps<'Legal'>): ReactElement {
+  const { t } = useTranslation()
+  const providerNames = useProviderNames()
+  const { page } = route.params
+
+  return (
+    <ScrollScreen variant="stack" contentStyle={styles.content}>
+      <AppText variant="title">{t(`about.${page}.introduction`)}</AppText>
+      {SECTION_KEYS[page].map((key) => (
+        <View key={key} style={styles.section}>
+          <AppText role="heading" aria-level={2} variant="bodyStrong">
+            {t(`about.${key}.title`)}
+          </AppText>
+          <AppText color="textMuted">
+            {t(`about.${key}.body`, providerNames)}
+          </AppText>
+        </View>
+      ))}
+    </ScrollScreen>
+  )
+}
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl },
+  section: { gap: spacing.xxs },
+})

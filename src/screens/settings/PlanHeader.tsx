@@ -1,0 +1,48 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
+import { AppText } from '@/components/AppText'
+import { Logo } from '@/components/Logo'
+import { spacing } from '@/components/theme/tokens'
+
+/** Below this width of the text, `children` wraps under it. */
+const MIN_TEXT_WIDTH = 96
+
+interface PlanHeaderProps {
+  title: string
+  caption: string
+  children?: ReactNode
+}
+
+export function PlanHeader({
+  title,
+  caption,
+  children,
+}: PlanHeaderProps): ReactElement {
+  const { fontScale } = useWindowDimensions()
+
+  return (
+    <View style={styles.header}>
+      <Logo size={40} />
+      <View
+        accessible
+        style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
+      >
+        <AppText variant="bodyStrong">{title}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+      </View>
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  text: { flexGrow: 1, flexShrink: 1 },
+})

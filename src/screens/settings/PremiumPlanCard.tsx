@@ -1,0 +1,40 @@
+import { format } from 'date-fns/format'
+import { isFuture } from 'date-fns/isFuture'
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { useStore } from 'zustand'
+import { AppText } from '@/components/AppText'
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { getDateLocale } from '@/i18n/formatDate'
+import { useRuntime } from '@/runtime/RuntimeContext'
+import { usePlans } from '@/screens/paywall/usePlans'
+import { PlanHeader } from './PlanHeader'
+
+export function PremiumPlanCard(): ReactElement {
+  const { t, i18n } = useTranslation()
+  const { premium } = useRuntime()
+  const entitlement = useStore(premium.store, (state) => state.entitlement)
+  const plan = usePlans().plans?.find(({ id }) => id === entitlement?.productId)
+  const expiresAt = entitlement?.expiresAt ?? null
+  const locale = getDateLocale(i18n.language)
+
+  return (
+    <Card>
+      <PlanHeader
+        title={t('paywall.title')}
+        caption={t(`settings.plan.${plan?.period ?? 'active'}`)}
+      >
+        <Icon name="badge-check" color="accentText" />
+      </PlanHeader>
+      {/* During a grace period, `expiresAt` is in the past. */}
+      {expiresAt !== null && isFuture(expiresAt) && (
+        <AppText variant="caption" color="textMuted">
+          {t('settings.plan.periodEnd', {
+            date: format(expiresAt, 'PPP', { locale }),
+          })}
+        </AppText>
+      )}
+    </Card>
+  )
+}

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
+import { AppText } from '@/components/AppText'
+import type { TextContent } from '@/features/playback/Line'
+import { PreviewButton } from '@/screens/shared/PreviewButton'
+
+interface PreviewAccessoryProps {
+  content: TextContent
+  limit: number
+}
+
+/** Preview and a character count, for the `accessory` of a text field. */
+export function PreviewAccessory({
+  content,
+  limit,
+}: PreviewAccessoryProps): ReactElement {
+  const { t } = useTranslation()
+  const { length } = content.text
+
+  return (
+    <>
+      <PreviewButton content={content} disabled={length === 0} />
+      <AppText
+        variant="caption"
+        color={length > limit ? 'danger' : 'textMuted'}
+      >
+        {t('library.editor.characterCount', { length, limit })}
+      </AppText>
+    </>
+  )
+}
