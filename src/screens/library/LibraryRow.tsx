@@ -56,7 +56,6 @@ export const LibraryRow = memo(function LibraryRow({
         caption={hasCaption ? details : undefined}
         numberOfLines={hasCaption ? 1 : 2}
         badge={<ItemBadges item={item} />}
-        onPress={openEditor}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onDelete(item)}
         style={styles.row}

@@ -69,7 +69,12 @@ export function LibraryScreen(): ReactElement {
         footer={isPinnedLayout ? null : usageCard}
         placeholder={
           // During a search it stays at the top, clear of the keyboard.
-          <View style={[styles.inset, !filter.query && styles.centered]}>
+          <View
+            style={[
+              styles.inset,
+              filter.query ? styles.topAligned : styles.centered,
+            ]}
+          >
             <LibraryPlaceholder
               filter={filter}
               onCreate={creation.createItem}
@@ -97,5 +102,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xxs,
   },
+  topAligned: { paddingTop: spacing.xl },
   centered: { flexGrow: 1 },
 })

@@ -19,6 +19,7 @@ import { FavouriteField } from '@/screens/library/editing/FavouriteField'
 import { SaveFooter } from '@/screens/library/editing/SaveFooter'
 import { TitleField } from '@/screens/library/editing/TitleField'
 import { useEditorCommit } from '@/screens/library/editing/useEditorCommit'
+import { useInitialParams } from '@/screens/library/editing/useInitialParams'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'
 import { VoiceOverrideRow } from '@/screens/voices/VoiceOverrideRow'
@@ -40,7 +41,7 @@ function getDefaultValues(
 export function PhraseEditorScreen({
   route,
 }: StackScreenProps<'PhraseEditor'>): ReactElement {
-  const { phraseId, initialText = '' } = route.params
+  const { phraseId, initialText = '' } = useInitialParams(route)
   const { library, phrases } = useRuntime()
   const item = useStore(library.store, ({ itemsById }) =>
     phraseId ? itemsById.get(phraseId) : undefined

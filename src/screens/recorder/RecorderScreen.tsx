@@ -15,6 +15,7 @@ import { useRuntime } from '@/runtime/RuntimeContext'
 import { SaveFooter } from '@/screens/library/editing/SaveFooter'
 import { TitleField } from '@/screens/library/editing/TitleField'
 import { useEditorCommit } from '@/screens/library/editing/useEditorCommit'
+import { useInitialParams } from '@/screens/library/editing/useInitialParams'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 import { useCallPhase } from '@/screens/shared/useCallPhase'
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'
@@ -27,7 +28,7 @@ export function RecorderScreen({
   navigation,
   route,
 }: StackScreenProps<'Recorder'>): ReactElement {
-  const openedDraftId = route.params?.draftId
+  const openedDraftId = useInitialParams(route)?.draftId
   const { t } = useTranslation()
   const { library, playback, recordings } = useRuntime()
   const recorder = useRecorder(openedDraftId)

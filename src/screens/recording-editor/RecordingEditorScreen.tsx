@@ -23,13 +23,14 @@ import { FavouriteField } from '@/screens/library/editing/FavouriteField'
 import { SaveFooter } from '@/screens/library/editing/SaveFooter'
 import { TitleField } from '@/screens/library/editing/TitleField'
 import { useEditorCommit } from '@/screens/library/editing/useEditorCommit'
+import { useInitialParams } from '@/screens/library/editing/useInitialParams'
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'
 import { RecordingSummary } from './RecordingSummary'
 
 export function RecordingEditorScreen({
   route,
 }: StackScreenProps<'RecordingEditor'>): ReactElement {
-  const { recordingId } = route.params
+  const { recordingId } = useInitialParams(route)
   const { t } = useTranslation()
   const { library, recordings } = useRuntime()
   const item = useStore(library.store, ({ itemsById }) =>

@@ -27,7 +27,7 @@ export function RecordingSummary({
           content={getItemContent(recording)}
           disabled={mediaState !== 'available'}
         />
-        <AppText variant="caption" color="textMuted">
+        <AppText variant="caption" color="textMuted" style={styles.details}>
           {formatRecordingDetails(recording, i18n)}
         </AppText>
       </Card>
@@ -48,4 +48,5 @@ export function RecordingSummary({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  details: { flexGrow: 1, flexBasis: 110 },
 })
