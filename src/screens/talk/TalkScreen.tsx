@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react'
 import {
-  ScrollView,
   StyleSheet,
   useWindowDimensions,
   View,
@@ -51,34 +50,25 @@ function TalkContent(): ReactElement {
   }
 
   const strip = <FavouritesStrip hasQuickReplies={!layout.hasQuickReplyRow} />
-  const notice = warning && (
-    <WarningNotice
-      warning={warning}
-      onDismissVoiceWarning={dismissVoiceWarning}
-    />
-  )
 
   return (
     <View testID="talk-content" onLayout={handleLayout} style={styles.column}>
       <View style={isSideBySide && styles.row}>
-        <View style={isSideBySide && styles.sideColumn}>
-          <CallBanner hasCaption={layout.hasBannerCaption} />
+        <View style={isSideBySide && styles.sideBanner}>
+          <CallBanner
+            hasCaption={layout.hasBannerCaption}
+            warning={layout.hasWarningRow ? null : warning}
+          />
         </View>
         {isSideBySide && <View style={styles.sideStrip}>{strip}</View>}
       </View>
-      <View style={[styles.column, isSideBySide && styles.row]}>
-        {isSideBySide && notice ? (
-          <ScrollView
-            keyboardShouldPersistTaps="always"
-            style={styles.sideColumn}
-          >
-            {notice}
-          </ScrollView>
-        ) : (
-          notice
-        )}
-        <Transcript />
-      </View>
+      {warning && layout.hasWarningRow && (
+        <WarningNotice
+          warning={warning}
+          onDismissVoiceWarning={dismissVoiceWarning}
+        />
+      )}
+      <Transcript />
       {layout.hasQuickReplyRow && <QuickReplies variant="row" />}
       {!isSideBySide && strip}
       <ComposerCard
@@ -98,6 +88,6 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, gap: SECTION_GAP },
   row: { flexDirection: 'row', gap: SECTION_GAP },
-  sideColumn: { flexGrow: 0, width: '47%' },
+  sideBanner: { width: '47%' },
   sideStrip: { flex: 1, justifyContent: 'center' },
 })

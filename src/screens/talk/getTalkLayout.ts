@@ -23,7 +23,9 @@ export interface TalkLayout {
   /** When false, the quick replies start the favourites strip. */
   hasQuickReplyRow: boolean
   hasSuggestions: boolean
-  /** The strip is beside the banner, and the warning beside the transcript. */
+  /** When false, a warning is shortened and shown in the banner. */
+  hasWarningRow: boolean
+  /** The favourites strip is beside the banner. */
   isSideBySide: boolean
   maxInputLineCount: number
 }
@@ -59,7 +61,7 @@ function getRequiredHeight(
         spacing.lg
       : rowHeight + spacing.xxs,
     warning:
-      hasWarning && !sections.isSideBySide
+      hasWarning && sections.hasWarningRow
         ? getTextHeight('callout', messageLineCount) + spacing.xl
         : 0,
     transcript:
@@ -86,11 +88,13 @@ export function getTalkLayout(constraints: LayoutConstraints): TalkLayout {
     { hasQuickReplyRow: false },
     { isSideBySide: width >= MIN_SIDE_BY_SIDE_WIDTH },
     { hasSuggestions: false },
+    { hasWarningRow: false },
   ]
   let sections: Sections = {
     hasBannerCaption: true,
     hasQuickReplyRow: width >= MIN_QUICK_REPLY_ROW_WIDTH * fontScale,
     hasSuggestions: areSuggestionsEnabled,
+    hasWarningRow: true,
     isSideBySide: false,
   }
   for (const reduction of reductions) {

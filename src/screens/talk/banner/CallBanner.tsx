@@ -7,16 +7,21 @@ import { Icon } from '@/components/Icon'
 import { PressableSurface } from '@/components/PressableSurface'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { createTapGuard } from '@/utils/createTapGuard'
+import type { Warning } from '../warnings/useWarning'
 import { BannerStatus } from './BannerStatus'
 import { useBannerStyles } from './bannerStyles'
 import { JoinedBanner } from './JoinedBanner'
+import { WarningBanner } from './WarningBanner'
 
 interface CallBannerProps {
   hasCaption: boolean
+  /** Replaces the call status, on a screen too short for a notice. */
+  warning: Warning | null
 }
 
 export const CallBanner = memo(function CallBanner({
   hasCaption,
+  warning,
 }: CallBannerProps): ReactElement {
   const { calls } = useRuntime()
   const { call, session } = useStore(calls.store)
@@ -28,20 +33,25 @@ export const CallBanner = memo(function CallBanner({
     if (acceptTap()) calls.joinCall()
   }
 
-  if (session)
+  if (call && !session) {
+    return <DetectedBanner hasCaption={hasCaption} onJoin={joinDetectedCall} />
+  }
+  if (warning) return <WarningBanner warning={warning} acceptTap={acceptTap} />
+  if (session) {
     return (
       <JoinedBanner
+        key={session.id}
         startedAt={session.startedAt}
         hasCaption={hasCaption}
         acceptTap={acceptTap}
       />
     )
-  if (call)
-    return <DetectedBanner hasCaption={hasCaption} onJoin={joinDetectedCall} />
+  }
   return <IdleBanner hasCaption={hasCaption} onJoin={calls.joinCall} />
 })
 
-interface JoinBannerProps extends CallBannerProps {
+interface JoinBannerProps {
+  hasCaption: boolean
   onJoin: () => void
 }
 
@@ -82,10 +92,12 @@ function IdleBanner({ hasCaption, onJoin }: JoinBannerProps): ReactElement {
 function DetectedBanner({ hasCaption, onJoin }: JoinBannerProps): ReactElement {
   const { t } = useTranslation()
   const styles = useBannerStyles()
+  const title = t('talk.banner.detected')
+  const caption = t('talk.banner.detectedCaption')
 
   return (
     <PressableSurface
-      aria-label={t('talk.banner.detected')}
+      aria-label={[title, caption].join('\n')}
       color="accent"
       pressedColor="accentPressed"
       onPress={onJoin}
@@ -97,9 +109,9 @@ function DetectedBanner({ hasCaption, onJoin }: JoinBannerProps): ReactElement {
           color: 'accent',
           backgroundColor: 'onAccent',
         }}
-        title={t('talk.banner.detected')}
+        title={title}
         titleColor="onAccent"
-        caption={t('talk.banner.detectedCaption')}
+        caption={caption}
         hasCaption={hasCaption}
       />
       <Icon name="arrow-right" color="onAccent" />

@@ -18,6 +18,7 @@ export const useBannerStyles = createThemedStyles((colors) => ({
   idle: { backgroundColor: colors.surface },
   detected: { paddingRight: spacing.lg },
   joined: { backgroundColor: colors.successTint },
+  warning: { backgroundColor: colors.warningTint },
   helpButton: {
     flex: 1,
     flexDirection: 'row',

@@ -1,10 +1,8 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '@/components/Notice'
-import { DEFAULT_SETTINGS } from '@/features/settings/settingsSchema'
-import { useRuntime } from '@/runtime/RuntimeContext'
 import type { Warning } from './useWarning'
+import { useWarningAction } from './useWarningAction'
 
 interface WarningNoticeProps {
   warning: Warning
@@ -16,9 +14,8 @@ export function WarningNotice({
   onDismissVoiceWarning,
 }: WarningNoticeProps): ReactElement {
   const { t } = useTranslation()
-  const navigation = useNavigation()
-  const { services, settings } = useRuntime()
   const message = t(`talk.warnings.${warning}`)
+  const onPress = useWarningAction(warning)
 
   switch (warning) {
     case 'engineMissing':
@@ -26,11 +23,7 @@ export function WarningNotice({
         <Notice
           tone="danger"
           message={message}
-          action={{
-            label: t('talk.warningActions.install'),
-            onPress: () =>
-              void services.speechSynthesizer.openEngineInstaller(),
-          }}
+          action={{ label: t('talk.warningActions.install'), onPress }}
         />
       )
     case 'systemVolumeZero':
@@ -41,11 +34,7 @@ export function WarningNotice({
           tone="warning"
           icon="volume-x"
           message={message}
-          action={{
-            label: t('talk.warningActions.raiseVolume'),
-            onPress: () =>
-              settings.updateSettings({ volume: DEFAULT_SETTINGS.volume }),
-          }}
+          action={{ label: t('talk.warningActions.raiseVolume'), onPress }}
         />
       )
     case 'speakerRequired':
@@ -54,7 +43,7 @@ export function WarningNotice({
           tone="warning"
           icon="volume-2"
           message={message}
-          onPress={() => navigation.navigate('CallAudio')}
+          onPress={onPress}
         />
       )
     case 'voiceMissing':
@@ -63,10 +52,7 @@ export function WarningNotice({
         <Notice
           tone="info"
           message={message}
-          action={{
-            label: t('talk.warningActions.chooseVoice'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Voices' }),
-          }}
+          action={{ label: t('talk.warningActions.chooseVoice'), onPress }}
           onDismiss={onDismissVoiceWarning}
         />
       )

@@ -1,0 +1,45 @@
+import { findSpellableWords } from './findSpellableWords'
+import { isSpelling, spellWord } from './spellWord'
+
+const SPELLINGS = [
+  ['Ada', 'en', 'A as in Alpha, D as in Delta, A as in Alpha'],
+  [
+    'Zoe\u0308',
+    'en',
+    'Z as in Zulu, O as in Oscar, E as in Echo with two dots',
+  ],
+  ['4819', 'en', '4, 8, 1, 9'],
+  [
+    'a_1@b.c',
+    'en',
+    'A as in Alpha, underscore, 1, at sign, B as in Bravo, dot, C as in Charlie',
+  ],
+  [
+    'Çé',
+    'fr',
+    'C comme Célestin avec une cédille, E comme Eugène avec un accent aigu',
+  ],
+  ['@œ-', 'fr', 'arobase, E dans l’O, tiret'],
+  ['한글', 'en', '한, 글'],
+] as const
+
+it.each(SPELLINGS)('spells %s in %s', (word, language, expectedText) => {
+  expect(spellWord(word, language)).toBe(expectedText)
+})
+
+it.each(SPELLINGS)('recognizes the spelling of %s', (word, language) => {
+  expect(isSpelling(spellWord(word, language))).toBe(true)
+})
+
+it.each(['Yes, please', 'A bit later, thanks', 'Same as in March'])(
+  'does not take %j for a spelling',
+  (text) => {
+    expect(isSpelling(text)).toBe(false)
+  }
+)
+
+it('lists each word once, without its outer punctuation', () => {
+  expect(
+    findSpellableWords('“O’Neil”, O’Neil (al@example.com) – 481902.')
+  ).toEqual(['O’Neil', 'al@example.com', '481902'])
+})
