@@ -25,6 +25,12 @@ async function pushRecording(change: object) {
   await context.client.pushChanges({ recordings: [change] }).expect(200)
 }
 
+function countBlockedQueries() {
+  return context.database.countRows(
+    `pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`
+  )
+}
+
 describe('a tombstone', () => {
   it('erases the media of its recording', async () => {
     await uploadAudio()
@@ -85,6 +91,21 @@ describe('the media cleanup', () => {
 
     await uploadAudio()
     await context.runCleanupAfter('23 hours')
+
+    expect(await countChunks()).toBe(1)
+  })
+
+  it('does not lose an upload that is repeated during the deletion', async () => {
+    await uploadAudio()
+    const cleanup = context.database.dataSource.createQueryRunner()
+    await cleanup.startTransaction()
+    await cleanup.query('DELETE FROM media_upload')
+
+    const repeatedUpload = uploadAudio()
+    await expect.poll(countBlockedQueries).toBe(1)
+    await cleanup.commitTransaction()
+    await cleanup.release()
+    await repeatedUpload
 
     expect(await countChunks()).toBe(1)
   })

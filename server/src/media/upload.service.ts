@@ -74,6 +74,10 @@ export class UploadService {
     return this.accountsService.runWithAccountLock(
       accountId,
       async (manager) => {
+        // Locks the stored row, which the cleanup job could otherwise delete after the lookup.
+        await this.mediaRepository.clearExpiry(manager, accountId, [
+          recordingId,
+        ])
         const storedMedia = await this.mediaRepository.findMedia(key, manager)
         if (storedMedia?.sha256 === media.sha256) {
           // Keeping the stored chunks lets a download in progress finish. Only the expiry is renewed.
