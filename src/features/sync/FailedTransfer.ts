@@ -1,6 +1,9 @@
 import type { TransferFailure } from './SyncState'
 
+export type TransferDirection = 'upload' | 'download'
+
 export interface FailedTransfer {
+  direction: TransferDirection
   failure: TransferFailure
   failureCount: number
   failedAtMs: number

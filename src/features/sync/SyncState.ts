@@ -29,7 +29,8 @@ export interface SyncState {
   /** The user has Premium and has switched sync on. */
   isEnabled: boolean
   isOnline: boolean
-  isSyncing: boolean
+  /** No cycle has ended since launch, enabling or consent. */
+  isFirstCyclePending: boolean
   /** Why the last cycle failed. */
   pauseCause: PauseCause | null
   /** Stays true while sync is off, so that the copy can still be deleted. */
@@ -37,6 +38,7 @@ export interface SyncState {
   lastSyncedAt: string | null
   /** Library changes that wait for a push, excluding rejected ones. */
   pendingCount: number
+  /** Empty while sync is off. */
   itemFailures: ReadonlyMap<string, ItemFailure>
   /** The keys of `itemFailures`. */
   rejectedIds: ReadonlySet<string>
@@ -45,7 +47,7 @@ export interface SyncState {
 export const INITIAL_SYNC_STATE: SyncState = {
   isEnabled: false,
   isOnline: true,
-  isSyncing: false,
+  isFirstCyclePending: false,
   pauseCause: null,
   hasSyncedCopy: false,
   lastSyncedAt: null,

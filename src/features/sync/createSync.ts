@@ -51,7 +51,6 @@ export function createSync(dependencies: SyncDependencies): Sync {
   }
 
   async function runReportedCycle(signal: AbortSignal): Promise<void> {
-    store.setState({ isSyncing: true })
     try {
       const connection = await openConnection(context, signal)
       await runCycle(connection, () => void refreshStatus())
@@ -63,7 +62,7 @@ export function createSync(dependencies: SyncDependencies): Sync {
       throw error
     } finally {
       await refreshStatus()
-      store.setState({ isSyncing: false })
+      if (!signal.aborted) store.setState({ isFirstCyclePending: false })
     }
   }
 
@@ -96,7 +95,8 @@ export function createSync(dependencies: SyncDependencies): Sync {
       await scheduler
         .runExclusive(async () => {
           await resetLinkedAccount(library, keyPrefix)
-          store.setState({ pauseCause: null })
+          store.setState({ isFirstCyclePending: true, pauseCause: null })
+          status.saveLastSyncedAt(null)
         })
         .then(syncNow, pauseSync)
     },

@@ -30,12 +30,15 @@ export function createSyncStatus({
   const store = createStore(() => INITIAL_SYNC_STATE)
 
   function updateItemFailures({ rejections }: OutboxSummary): void {
+    const { isEnabled } = store.getState()
     const { itemsById } = library.store.getState()
     const transferFailures = [...failedTransfers].map(
       ([id, { failure }]) => [id, failure] as const
     )
     const itemFailures = new Map<string, ItemFailure>(
-      [...transferFailures, ...rejections].filter(([id]) => itemsById.has(id))
+      [...transferFailures, ...rejections].filter(
+        ([id]) => isEnabled && itemsById.has(id)
+      )
     )
     // A new reference would render the Library again after every cycle.
     if (shallow(itemFailures, store.getState().itemFailures)) return

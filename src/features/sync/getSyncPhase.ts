@@ -9,7 +9,7 @@ export function getSyncPhase(
 ): SyncPhase {
   if (!state.isEnabled) return 'off'
   if (state.pauseCause) return 'paused'
-  if (state.pendingCount + downloadCount > 0 || !state.lastSyncedAt)
+  if (state.pendingCount + downloadCount > 0 || state.isFirstCyclePending)
     return 'syncing'
   return state.itemFailures.size > 0 ? 'incomplete' : 'synced'
 }

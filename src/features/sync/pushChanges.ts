@@ -13,13 +13,15 @@ const BATCH_SIZE = 200
  * each of which must follow its audio.
  */
 export async function pushChanges(
-  connection: SyncConnection
+  connection: SyncConnection,
+  onProgress: () => void
 ): Promise<PendingRecording[]> {
   const recordings: PendingRecording[] = []
   let afterId: string | undefined = ''
   while (afterId !== undefined) {
     // Stops a long upload when another device deletes the synced copy.
     if (afterId) await pullChanges(connection)
+    onProgress()
 
     const changes = await readPendingChanges(
       connection.library,

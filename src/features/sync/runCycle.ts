@@ -11,7 +11,7 @@ export async function runCycle(
   onProgress: () => void
 ): Promise<void> {
   await pullChanges(connection)
-  const pendingRecordings = await pushChanges(connection)
+  const pendingRecordings = await pushChanges(connection, onProgress)
   // Audio does not use the platform cloud, so a full cloud must not block it.
   const cloudError = await syncSettings(connection).catch((error: unknown) => {
     if (error instanceof CloudSyncError) return error

@@ -11,9 +11,13 @@ export function subscribeToTriggers(
 ): Unsubscribe {
   function setEnabled(isEnabled: boolean): void {
     if (isEnabled === store.getState().isEnabled) return
-    store.setState({ isEnabled, pauseCause: null })
+    store.setState({
+      isEnabled,
+      isFirstCyclePending: isEnabled,
+      pauseCause: null,
+    })
     scheduler.setEnabled(isEnabled)
-    if (isEnabled) void refreshStatus()
+    void refreshStatus()
   }
 
   function updateEnabled(): void {

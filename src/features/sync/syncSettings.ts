@@ -1,6 +1,7 @@
 import { getCallPhase } from '@/features/calls/CallState'
 import { selectNewerEntries } from '@/features/settings/settingEntries'
 import { checkCloudAccount } from './checkAccount'
+import { pullChanges } from './pullChanges'
 import {
   addEntries,
   getReadableEntries,
@@ -23,6 +24,8 @@ export async function syncSettings(connection: SyncConnection): Promise<void> {
   const outgoingEntries = selectNewerEntries(localEntries, remoteEntries)
   if (incomingEntries.size === 0 && outgoingEntries.size === 0) return
 
+  // Deleting the synced copy empties the document. A pull detects the deletion.
+  if (remoteEntries.size === 0) await pullChanges(connection)
   // The document belongs to whichever account is signed in now, not to the key
   // that was checked when the cycle began.
   await checkCloudAccount(connection)

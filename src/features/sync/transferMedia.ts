@@ -1,6 +1,7 @@
 import { StorageFullError } from '@/services/StorageFullError'
 import { getRetryAfterMs } from './classifyErrors'
 import { downloadRecording, MediaNotFoundError } from './downloadRecording'
+import type { TransferDirection } from './FailedTransfer'
 import { pullChanges } from './pullChanges'
 import { pushRecording, type PendingRecording } from './pushRecording'
 import { getBackoffDelayMs, isRetryDue, TRANSFER_BACKOFF } from './retryPolicy'
@@ -9,7 +10,7 @@ import type { TransferFailure } from './SyncState'
 
 interface Transfer {
   id: string
-  defaultFailure: TransferFailure
+  direction: TransferDirection
   runTransfer: () => Promise<void>
 }
 
@@ -21,12 +22,16 @@ function getSpecificFailure(error: unknown): TransferFailure | null {
 /** Rejects only when the cause of a failure also applies to the other transfers. */
 async function attemptTransfer(
   connection: SyncConnection,
-  { id, defaultFailure, runTransfer }: Transfer
+  { id, direction, runTransfer }: Transfer
 ): Promise<void> {
   const { failedTransfers, library } = connection
   if (!library.store.getState().itemsById.has(id)) return
   const failedTransfer = failedTransfers.get(id)
-  if (failedTransfer && !isRetryDue(failedTransfer, Date.now())) return
+  if (
+    failedTransfer?.direction === direction &&
+    !isRetryDue(failedTransfer, Date.now())
+  )
+    return
   try {
     await runTransfer()
     failedTransfers.delete(id)
@@ -36,7 +41,8 @@ async function attemptTransfer(
     await pullChanges(connection)
     const failureCount = (failedTransfer?.failureCount ?? 0) + 1
     failedTransfers.set(id, {
-      failure: getSpecificFailure(error) ?? defaultFailure,
+      direction,
+      failure: getSpecificFailure(error) ?? `${direction}Failed`,
       failureCount,
       failedAtMs: Date.now(),
       retryDelayMs: getBackoffDelayMs(
@@ -58,7 +64,7 @@ export async function transferMedia(
     onProgress()
     await attemptTransfer(connection, {
       id: change.record.id,
-      defaultFailure: 'uploadFailed',
+      direction: 'upload',
       runTransfer: () => pushRecording(connection, change),
     })
   }
@@ -67,7 +73,7 @@ export async function transferMedia(
     onProgress()
     await attemptTransfer(connection, {
       id: recording.id,
-      defaultFailure: 'downloadFailed',
+      direction: 'download',
       runTransfer: () => downloadRecording(connection, recording),
     })
   }
