@@ -28,7 +28,7 @@ test('during a call', async ({ page, openApp, captureScreenshot }) => {
   await app.evaluate(({ callObserver }) => callObserver.connectCall())
   await openHistory(page)
   await captureScreenshot('history-in-call')
-  await page.getByRole('button', { name: /Nothing was said/ }).click()
+  await page.getByRole('button', { name: /Nothing saved/ }).click()
   await captureScreenshot('history-session-empty')
 })
 

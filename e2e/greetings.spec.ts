@@ -1,0 +1,59 @@
+import { createNumberedPhrases } from '@dev/sample-data/sampleData'
+import { expect, test } from './support/fixtures'
+import { clickButton } from './support/libraryActions'
+
+test('joins automatically and greets once, about 1.5 seconds after connecting', async ({
+  page,
+  openApp,
+}) => {
+  await page.clock.install()
+  const app = await openApp({
+    isPremium: true,
+    settings: { autoJoin: true, autoPlayGreeting: true },
+    phrases: [{ text: 'Hello', category: 'greeting' }],
+  })
+  await page.getByRole('tab', { name: 'Library' }).click()
+  await page.clock.pauseAt(Date.now() + 60_000)
+
+  await app.evaluate(({ callObserver }) => callObserver.connectCall())
+  await page.clock.runFor(1400)
+  await expect(page.getByText('Greeting about to play')).toBeVisible()
+  expect(await app.getSpokenTexts()).toEqual([])
+
+  await page.clock.runFor(200)
+  expect(await app.getSpokenTexts()).toEqual(['Hello'])
+  await app.evaluate(({ callObserver }) => callObserver.repeatEvent())
+  await page.clock.runFor(5000)
+  expect(await app.getSpokenTexts()).toEqual(['Hello'])
+})
+
+test('sets up a Goodbye from Talk and plays it after a restart', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openApp()
+  await clickButton(page, 'Goodbye')
+  await page.getByRole('textbox', { name: 'Goodbye wording' }).fill('Bye now')
+  await clickButton(page, 'Use this Goodbye')
+  await page.getByRole('button', { name: 'Change Goodbye' }).waitFor()
+
+  await app.restartApp()
+  await clickButton(page, 'Goodbye')
+
+  await expect.poll(app.getSpokenTexts).toEqual(['Bye now'])
+})
+
+test('keeps the wording after the Paywall closes', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ phrases: createNumberedPhrases(10) })
+  const field = page.getByRole('textbox', { name: 'Greeting wording' })
+  await clickButton(page, 'Greeting')
+  await field.fill('Hi, it’s Sam.')
+
+  await clickButton(page, 'Use this Greeting')
+  await clickButton(page, 'Close')
+
+  await expect(field).toHaveValue('Hi, it’s Sam.')
+})

@@ -1,0 +1,61 @@
+import { createNumberedSessions } from '@dev/sample-data/sampleHistory'
+import { expect, test } from './support/fixtures'
+import { clickButton } from './support/libraryActions'
+import { joinCall, sendLine } from './support/talkActions'
+
+test('shows an ended call with its three lines in order, and replays each', async ({
+  page,
+  openApp,
+}) => {
+  const texts = ['One', 'Two', 'Three']
+  const app = await openApp({
+    isPremium: true,
+    speechSynthesizer: { mode: 'instant' },
+  })
+  await joinCall(app)
+  for (const text of texts) await sendLine(page, text)
+  await expect.poll(app.getSpokenTexts).toEqual(texts)
+  await app.evaluate(({ callObserver }) => callObserver.endCall())
+
+  await page.getByRole('tab', { name: 'History' }).click()
+  const sessionRows = page.getByRole('button', { name: / · \d+ lines?/ })
+  await expect(sessionRows).toHaveText([/3 lines/])
+  await sessionRows.click()
+  const replayButtons = page.getByRole('button', { name: /^Play / })
+  for (const index of texts.keys()) await replayButtons.nth(index).click()
+
+  await expect.poll(app.getSpokenTexts).toEqual([...texts, ...texts])
+})
+
+test('loads older calls while scrolling', async ({ page, openApp }) => {
+  await openApp({ isPremium: true, history: createNumberedSessions(130) })
+  await page.getByRole('tab', { name: 'History' }).click()
+  await page.getByText('Call 1, line 1').hover()
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000)
+    await expect(page.getByText('Call 130, line 1')).toBeInViewport({
+      timeout: 200,
+    })
+  }).toPass({ intervals: [0] })
+})
+
+test('moves the day heading when the first call of the day is deleted', async ({
+  page,
+  openApp,
+}) => {
+  const history = [1, 2].map((ageMinutes) => ({
+    ageMinutes,
+    lines: [`Age ${ageMinutes}`],
+  }))
+  await page.clock.setFixedTime(new Date(2027, 0, 8, 12))
+  await openApp({ isPremium: true, history })
+  await page.getByRole('tab', { name: 'History' }).click()
+  await page.getByText('Age 1').click()
+
+  await clickButton(page, 'Delete call')
+  await clickButton(page, 'Delete')
+
+  await expect(page.getByRole('button', { name: /Age/ })).toHaveText([/Age 2/])
+  await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport()
+})

@@ -1,0 +1,120 @@
+import { createSeededServices } from '@dev/sample-data/createSeededServices'
+import { createNumberedPhrases } from '@dev/sample-data/sampleData'
+import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { LimitExceededError } from '@/features/premium/limits'
+
+const UNSYNCED_REF = { type: 'phrase', id: 'unsynced' }
+
+async function startRuntime(options = {}) {
+  const { services, ...seededLibrary } = await createSeededServices(options)
+  return { ...(await startTestRuntime(services)), seededLibrary }
+}
+
+function createInput(category) {
+  return { text: 'New', label: '', category, voiceId: null, favourite: false }
+}
+
+it.each(['greeting', 'goodbye'])(
+  'fills the empty %s slot with a phrase saved in that category',
+  async (slot) => {
+    const { greetings, phrases } = await startRuntime()
+
+    const phrase = await phrases.savePhrase(createInput(slot))
+
+    expect(greetings.store.getState()).toMatchObject({
+      greeting: null,
+      goodbye: null,
+      [slot]: phrase,
+    })
+  }
+)
+
+it('keeps a filled slot when another phrase is saved in its category', async () => {
+  const { greetings, phrases } = await startRuntime({
+    phrases: [{ text: 'Hello', category: 'greeting' }],
+  })
+
+  await phrases.savePhrase(createInput('greeting'))
+
+  expect(greetings.store.getState().greeting.text).toBe('Hello')
+})
+
+it('clears every slot that holds a deleted item', async () => {
+  const { greetings, library, settings, seededLibrary } = await startRuntime({
+    recordings: [{ title: 'Ciao', category: 'greeting' }],
+  })
+  greetings.setSlotItem('goodbye', seededLibrary.recordings[0])
+
+  await library.deleteItem(seededLibrary.recordings[0].id)
+
+  expect(settings.store.getState()).toMatchObject({
+    greetingRef: null,
+    goodbyeRef: null,
+  })
+})
+
+it('keeps a reference whose item has not synced', async () => {
+  const { greetings, phrases, settings } = await startRuntime({
+    settings: { greetingRef: UNSYNCED_REF },
+  })
+
+  await phrases.savePhrase(createInput('greeting'))
+
+  expect(greetings.store.getState().greeting).toBeNull()
+  expect(settings.store.getState().greetingRef).toEqual(UNSYNCED_REF)
+})
+
+it('resolves a reference when its item is pulled', async () => {
+  const { greetings, library, seededLibrary } = await startRuntime({
+    phrases: [{ text: 'Hello' }],
+    settings: { greetingRef: UNSYNCED_REF },
+  })
+  const pulledPhrase = { ...seededLibrary.phrases[0], id: UNSYNCED_REF.id }
+
+  await library.runWrite(({ commitChange }) =>
+    commitChange({ savedItems: [pulledPhrase] })
+  )
+
+  expect(greetings.store.getState().greeting).toBe(pulledPhrase)
+})
+
+it('replaces an unresolved reference with wording that the user chooses', async () => {
+  const { greetings } = await startRuntime({
+    settings: { greetingRef: UNSYNCED_REF },
+  })
+
+  await greetings.saveSlotText('greeting', 'Hello')
+
+  expect(greetings.store.getState().greeting.text).toBe('Hello')
+})
+
+it('counts slot wording toward the free phrase limit', async () => {
+  const { greetings } = await startRuntime({
+    phrases: createNumberedPhrases(10),
+  })
+
+  await expect(greetings.saveSlotText('goodbye', 'Bye')).rejects.toThrow(
+    LimitExceededError
+  )
+})
+
+it('plays a recording that fills a slot', async () => {
+  const { greetings, services } = await startRuntime({
+    recordings: [{ title: 'Bye', category: 'goodbye' }],
+  })
+
+  greetings.playSlot('goodbye')
+
+  expect(services.audioPlayer.playbacks).toHaveLength(1)
+})
+
+it('ignores a repeated tap on a slot', async () => {
+  const { greetings, playback } = await startRuntime({
+    phrases: [{ text: 'Hello', category: 'greeting' }],
+  })
+
+  greetings.playSlot('greeting')
+  greetings.playSlot('greeting')
+
+  expect(playback.transcript.store.getState().lines).toHaveLength(1)
+})

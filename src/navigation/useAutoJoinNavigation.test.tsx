@@ -1,0 +1,95 @@
+import { screen } from '@testing-library/react-native'
+import {
+  advanceTime,
+  fillField,
+  pressButton,
+} from '@dev/testing/libraryActions'
+import { openTab, renderTab } from '@dev/testing/tabActions'
+
+const AUTOMATIC_OPTIONS = {
+  isPremium: true,
+  settings: { autoJoin: true, autoPlayGreeting: true },
+  phrases: [{ text: 'Hello', category: 'greeting' }],
+  speechSynthesizer: { mode: 'instant' },
+}
+
+async function connectCall({ callObserver }) {
+  callObserver.connectCall()
+  await advanceTime(0)
+}
+
+beforeEach(() => jest.useFakeTimers())
+afterEach(() => jest.useRealTimers())
+
+it('joins on Talk and plays the Greeting once, 1.5 seconds after connecting', async () => {
+  const { services } = await renderTab('Library', AUTOMATIC_OPTIONS)
+  const { speechSynthesizer } = services
+
+  await connectCall(services)
+  await advanceTime(1400)
+  expect(screen.getByRole('button', { name: 'Leave' })).toBeOnTheScreen()
+  expect(speechSynthesizer.spokenTexts).toEqual([])
+
+  await advanceTime(100)
+  expect(speechSynthesizer.spokenTexts).toEqual(['Hello'])
+  await advanceTime(10_000)
+  expect(speechSynthesizer.spokenTexts).toEqual(['Hello'])
+})
+
+it('shows the pending Greeting with a button that cancels it', async () => {
+  const { services } = await renderTab('Library', AUTOMATIC_OPTIONS)
+  await connectCall(services)
+
+  await pressButton(/Cancel/)
+  await advanceTime(5000)
+
+  expect(services.speechSynthesizer.spokenTexts).toEqual([])
+})
+
+it('shows Talk again for the next call', async () => {
+  const { services } = await renderTab('Library', AUTOMATIC_OPTIONS)
+  await connectCall(services)
+  services.callObserver.endCall()
+  await openTab('History')
+
+  await connectCall(services)
+
+  expect(screen.getByRole('tab', { name: 'Talk' })).toBeSelected()
+})
+
+it('closes every pushed screen', async () => {
+  const { services } = await renderTab('Settings', AUTOMATIC_OPTIONS)
+  await pressButton(/Greeting and Goodbye/)
+  await pressButton('Change Greeting')
+
+  await connectCall(services)
+
+  expect(screen.getByRole('tab', { name: 'Talk' })).toBeSelected()
+  expect(
+    screen.queryByLabelText('Goodbye wording', { includeHiddenElements: true })
+  ).toBeNull()
+})
+
+it('greets without leaving an editor that has unsaved work', async () => {
+  const { services } = await renderTab('Library', AUTOMATIC_OPTIONS)
+  await pressButton('New phrase')
+  await fillField('What to say', 'Unsaved')
+
+  await connectCall(services)
+  await advanceTime(1500)
+
+  expect(services.speechSynthesizer.spokenTexts).toEqual(['Hello'])
+  expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen()
+  expect(screen.queryByText('Discard your changes?')).toBeNull()
+})
+
+it('does not navigate for a free user', async () => {
+  const { services } = await renderTab('Library', {
+    ...AUTOMATIC_OPTIONS,
+    isPremium: false,
+  })
+
+  await connectCall(services)
+
+  expect(screen.getByRole('tab', { name: 'Library' })).toBeSelected()
+})
