@@ -1,6 +1,11 @@
 import { addMinutes } from 'date-fns/addMinutes'
+import { subDays } from 'date-fns/subDays'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
+import {
+  readCachedEntitlement,
+  writeCachedEntitlement,
+} from '@/features/premium/entitlementCache'
 import type { BillingAccountState } from '@dev/fakes/createFakeBilling'
 import type { PreviewDevice } from '../device/PreviewDevice'
 import { Buttons, Section, StateCheckbox, StateSelect } from './controls'
@@ -16,9 +21,23 @@ function describeSubscription({
 }
 
 export function BillingSection({
-  services: { billing },
+  services: { billing, keyValueStorage },
+  restartApp,
 }: PreviewDevice): ReactNode {
   const account = useStore(billing.account)
+
+  async function simulateOutage(dayCount: number): Promise<void> {
+    billing.setState({ isReachable: false })
+    const entitlement = await readCachedEntitlement(keyValueStorage)
+    if (!entitlement) return
+    const lastCheckedAt = subDays(new Date(), dayCount).toISOString()
+    await writeCachedEntitlement(keyValueStorage, {
+      ...entitlement,
+      lastCheckedAt,
+    })
+    await restartApp()
+  }
+
   return (
     <Section title="Store">
       <p>{describeSubscription(account)}</p>
@@ -29,6 +48,10 @@ export function BillingSection({
           'Expire now': billing.expirePremium,
           'Expire in a minute': () =>
             billing.setExpiry(addMinutes(new Date(), 1).toISOString()),
+          'Unreachable for 6 days': () => simulateOutage(6),
+          'Unreachable for 8 days': () => simulateOutage(8),
+          'Suspend store': billing.suspendCalls,
+          'Resume store': billing.clearFaults,
         }}
       />
       <StateSelect

@@ -4,7 +4,8 @@ import type { PreviewDevice } from '../device/PreviewDevice'
 import { Buttons, Section, StateCheckbox, StateSelect } from './controls'
 
 export function SpeechSection({
-  services: { speechSynthesizer, personalVoice },
+  services: { appLifecycle, speechSynthesizer, personalVoice },
+  restartApp,
 }: PreviewDevice): ReactNode {
   return (
     <Section title="Speech and voices">
@@ -44,8 +45,22 @@ export function SpeechSection({
             speechSynthesizer.setState(({ voices }) => ({
               voices: voices.filter(({ quality }) => quality === 'default'),
             })),
+          'Suspend voice list': () => {
+            speechSynthesizer.suspendCalls()
+            return restartApp()
+          },
+          'Fail voice list': () => {
+            speechSynthesizer.failAllCalls()
+            return restartApp()
+          },
+          'Clear voice faults': speechSynthesizer.clearFaults,
+          'Return to the app': () => {
+            appLifecycle.enterBackground()
+            appLifecycle.enterForeground()
+          },
         }}
       />
+      <p>The app reads the voices again on each return.</p>
     </Section>
   )
 }

@@ -1,22 +1,13 @@
 import { useEffect, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import {
-  AccessibilityInfo,
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native'
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { ContentColumn } from '@/components/ContentColumn'
 import { spacing } from '@/components/theme/tokens'
 import { StepIllustration } from './illustrations/StepIllustration'
 import { PageIndicator } from './PageIndicator'
+import { useOnboardingLayout } from './useOnboardingLayout'
 import type { OnboardingProgress } from './useOnboardingProgress'
-
-/** Both are window heights divided by the font scale. */
-const MIN_HEIGHT_FOR_DISPLAY_TITLE = 640
-const MIN_HEIGHT_FOR_ILLUSTRATION = 300
 
 export function StepContent({
   progress,
@@ -25,9 +16,7 @@ export function StepContent({
 }): ReactElement {
   const { t } = useTranslation()
   const { step, stepIndex, stepCount } = progress
-  const { width, height, fontScale } = useWindowDimensions()
-  const isLandscape = width > height
-  const isCompact = height / fontScale < MIN_HEIGHT_FOR_DISPLAY_TITLE
+  const { isCompact, isHorizontal, hasIllustration } = useOnboardingLayout()
   const title = t(`onboarding.steps.${step.name}.title`)
   const message = t(`onboarding.steps.${step.name}.message`)
 
@@ -47,17 +36,15 @@ export function StepContent({
         style={[
           styles.content,
           isCompact && styles.compactContent,
-          isLandscape && isCompact && styles.row,
+          isHorizontal && styles.row,
         ]}
       >
-        {height / fontScale >= MIN_HEIGHT_FOR_ILLUSTRATION && (
-          <StepIllustration stepName={step.name} />
-        )}
+        {hasIllustration && <StepIllustration stepName={step.name} />}
         <View
           style={[
             styles.body,
             isCompact && styles.compactBody,
-            isLandscape && isCompact && styles.rowItem,
+            isHorizontal && styles.rowItem,
           ]}
         >
           <View style={styles.text}>
@@ -96,5 +83,5 @@ const styles = StyleSheet.create({
   rowItem: { flex: 1 },
   body: { justifyContent: 'center', gap: spacing.xl },
   compactBody: { gap: spacing.md },
-  text: { gap: spacing.sm },
+  text: { alignSelf: 'center', maxWidth: 420, gap: spacing.sm },
 })

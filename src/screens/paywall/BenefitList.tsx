@@ -11,8 +11,13 @@ import {
   useVoicesState,
 } from '@/screens/voices/useVoicesState'
 
+interface Benefit {
+  icon: IconName
+  text: string
+}
+
 /** Omits each benefit that this device or this build cannot deliver. */
-export function BenefitList(): ReactElement {
+function useBenefits(): Benefit[] {
   const { t } = useTranslation()
   const canSync = useRuntime().services.httpTransport.isConfigured
   const hasEngine = useVoicesState('hasEngine')
@@ -20,38 +25,44 @@ export function BenefitList(): ReactElement {
     ? 'personalAndPremiumVoices'
     : 'premiumVoices'
 
-  return (
-    <View style={styles.list}>
-      <Benefit icon="infinity" text={t('paywall.benefits.unlimited')} />
-      {hasEngine && (
-        <Benefit icon="audio-lines" text={t(`paywall.benefits.${voicesKey}`)} />
-      )}
-      <Benefit icon="zap" text={t('paywall.benefits.automation')} />
-      {canSync ? (
-        <Benefit icon="cloud" text={t('paywall.benefits.historyAndSync')} />
-      ) : (
-        <Benefit icon="history" text={t('paywall.benefits.history')} />
-      )}
-    </View>
-  )
+  const benefits: (Benefit | false)[] = [
+    { icon: 'infinity', text: t('paywall.benefits.unlimited') },
+    hasEngine && {
+      icon: 'audio-lines',
+      text: t(`paywall.benefits.${voicesKey}`),
+    },
+    { icon: 'zap', text: t('paywall.benefits.automation') },
+    canSync
+      ? { icon: 'cloud', text: t('paywall.benefits.historyAndSync') }
+      : { icon: 'history', text: t('paywall.benefits.history') },
+  ]
+  return benefits.filter((benefit) => benefit !== false)
 }
 
-interface BenefitProps {
-  icon: IconName
-  text: string
-}
+export function BenefitList({
+  isCompact,
+}: {
+  isCompact: boolean
+}): ReactElement {
+  const benefits = useBenefits()
 
-function Benefit({ icon, text }: BenefitProps): ReactElement {
   return (
-    <View style={styles.benefit}>
-      <IconCircle icon={icon} size={34} />
-      <AppText style={styles.text}>{text}</AppText>
+    <View style={[styles.list, isCompact && styles.compactList]}>
+      {benefits.map(({ icon, text }) => (
+        <View key={icon} style={styles.benefit}>
+          <IconCircle icon={icon} size={isCompact ? 26 : 34} />
+          <AppText variant={isCompact ? 'callout' : 'body'} style={styles.text}>
+            {text}
+          </AppText>
+        </View>
+      ))}
     </View>
   )
 }
 
 const styles = StyleSheet.create({
   list: { flexGrow: 1, alignSelf: 'center', maxWidth: '100%', gap: 10 },
+  compactList: { gap: spacing.xxs },
   benefit: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flexShrink: 1 },
 })

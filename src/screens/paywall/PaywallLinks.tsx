@@ -28,7 +28,6 @@ export function PaywallLinks({
       {LEGAL_PAGES.map((page) => (
         <Button
           key={page}
-          role="link"
           size="compact"
           variant="text"
           label={t(`paywall.${page}`)}

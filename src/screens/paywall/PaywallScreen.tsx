@@ -10,30 +10,40 @@ import { SystemRequestButton } from '@/screens/shared/SystemRequestButton'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
 import { BenefitList } from './BenefitList'
 import { PlanOffer } from './PlanOffer'
+import { useCheckout } from './useCheckout'
 import { useCloseOnUpgrade } from './useCloseOnUpgrade'
 
-/** A shorter window needs the logo's space for the plans. */
-const MIN_WINDOW_HEIGHT_FOR_LOGO = 780
+/** A shorter window needs the space to keep Purchase in view. */
+const MIN_HEIGHT_FOR_LOGO = 780
+const MIN_HEIGHT_FOR_REGULAR_LAYOUT = 700
 
 export function PaywallScreen(): ReactElement {
   const { t } = useTranslation()
   const { billing } = useRuntime().services
   const { height } = useWindowDimensions()
+  const checkout = useCheckout()
+  const isCompact = height < MIN_HEIGHT_FOR_REGULAR_LAYOUT
+  // The outcome notice takes the logo's space, so the buttons do not move.
+  const hasLogo = height >= MIN_HEIGHT_FOR_LOGO && checkout.outcome === null
   const isClosing = useCloseOnUpgrade()
   const isAlreadyPremium = useIsPremium() && !isClosing
 
   return (
     <ScrollScreen variant="stack" contentStyle={styles.content}>
       <View style={styles.header}>
-        {height >= MIN_WINDOW_HEIGHT_FOR_LOGO && <Logo size={64} />}
+        {hasLogo && <Logo size={64} />}
         <AppText role="heading" variant="display" align="center">
           {t(isAlreadyPremium ? 'paywall.active.title' : 'paywall.title')}
         </AppText>
-        <AppText color="textMuted" align="center">
-          {t(isAlreadyPremium ? 'paywall.active.subtitle' : 'paywall.subtitle')}
-        </AppText>
+        {!isCompact && (
+          <AppText color="textMuted" align="center">
+            {t(
+              isAlreadyPremium ? 'paywall.active.subtitle' : 'paywall.subtitle'
+            )}
+          </AppText>
+        )}
       </View>
-      <BenefitList />
+      <BenefitList isCompact={isCompact} />
       {isAlreadyPremium ? (
         <SystemRequestButton
           variant="tinted"
@@ -41,7 +51,7 @@ export function PaywallScreen(): ReactElement {
           onRequest={billing.openSubscriptionManagement}
         />
       ) : (
-        <PlanOffer />
+        <PlanOffer checkout={checkout} />
       )}
     </ScrollScreen>
   )

@@ -8,7 +8,7 @@ import { AnnouncedNotice } from '@/screens/library/editing/AnnouncedNotice'
 import { PaywallLinks } from './PaywallLinks'
 import { PlanCard } from './PlanCard'
 import { RenewalTerms } from './RenewalTerms'
-import { useCheckout } from './useCheckout'
+import type { Checkout } from './useCheckout'
 import { usePlans } from './usePlans'
 
 const OUTCOME_NOTICE_PROPS = {
@@ -19,10 +19,9 @@ const OUTCOME_NOTICE_PROPS = {
   restoreFailed: { tone: 'danger' },
 } as const
 
-export function PlanOffer(): ReactElement {
+export function PlanOffer({ checkout }: { checkout: Checkout }): ReactElement {
   const { t } = useTranslation()
   const { plans, reloadPlans } = usePlans()
-  const checkout = useCheckout()
   const { activeAction, outcome } = checkout
   const [selectedPlanId, setSelectedPlanId] = useState<string>()
   const selectedPlan =

@@ -32,7 +32,7 @@ export function LanguageFilter({
         size="compact"
         variant="neutral"
         trailingIcon="chevron-down"
-        label={selectedOption.name}
+        label={selectedLanguage?.name ?? t('voices.filter.allShort')}
         aria-label={t('voices.filter.label', { language: selectedOption.name })}
         onPress={() => menu.open()}
       />

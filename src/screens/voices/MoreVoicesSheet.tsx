@@ -21,9 +21,6 @@ export function MoreVoicesSheet({
 
   return (
     <PlaybackSheet modal={modal} title={t('voices.more.title')}>
-      <AppText variant="callout" color="textMuted">
-        {t(`voices.more.${device.platform}.note`)}
-      </AppText>
       <RowGroup variant="plain">
         {STEP_NAMES.map((stepName, index) => (
           <StepRow
@@ -33,6 +30,9 @@ export function MoreVoicesSheet({
           />
         ))}
       </RowGroup>
+      <AppText variant="caption" color="textMuted">
+        {t(`voices.more.${device.platform}.note`)}
+      </AppText>
       {device.platform === 'android' && (
         <SystemRequestButton
           label={t('voices.more.openInstaller')}

@@ -41,13 +41,19 @@ export function VoiceList({
   const selectVoice = useVoiceSelection(onSelect)
   const listRef = useRef<FlashListRef<VoiceListItem>>(null)
   const languageCode = catalog.selectedLanguage?.code ?? null
+  const isDefaultInSystemGroup = defaultOption.isInSystemGroup
   const items = useMemo(
     () =>
-      createListItems(
-        groupVoices(catalog.voices, languageCode),
-        isPersonalVoiceSupported
-      ),
-    [catalog.voices, languageCode, isPersonalVoiceSupported]
+      createListItems(groupVoices(catalog.voices, languageCode), {
+        isPersonalVoiceSupported,
+        isDefaultInSystemGroup,
+      }),
+    [
+      catalog.voices,
+      languageCode,
+      isPersonalVoiceSupported,
+      isDefaultInSystemGroup,
+    ]
   )
 
   useEffect(() => {

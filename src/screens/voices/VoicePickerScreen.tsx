@@ -22,6 +22,7 @@ export function VoicePickerScreen({
       title: t('voices.override.none'),
       caption: t('voices.override.noneCaption'),
       previewVoice: catalog.activeVoice,
+      isInSystemGroup: false,
     }),
     [catalog.activeVoice, t]
   )

@@ -16,6 +16,8 @@ export interface DefaultOption {
   caption: string
   /** Null is the system default voice. */
   previewVoice: VoiceDescription | null
+  /** False lists the row alone, above every group. */
+  isInSystemGroup: boolean
 }
 
 interface VoiceRowProps {

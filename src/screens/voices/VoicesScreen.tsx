@@ -9,6 +9,8 @@ import { ScreenTitle } from '@/components/ScreenTitle'
 import { spacing } from '@/components/theme/tokens'
 import { useModal } from '@/components/useModal'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { SaveErrorNotice } from '@/screens/shared/SaveErrorNotice'
+import { useSetting } from '@/screens/shared/useSetting'
 import { FallbackNotice } from './FallbackNotice'
 import { LanguageFilter } from './LanguageFilter'
 import { MoreVoicesSheet } from './MoreVoicesSheet'
@@ -21,12 +23,14 @@ export function VoicesScreen(): ReactElement {
   const { t } = useTranslation()
   const { voices } = useRuntime()
   const catalog = useVoiceCatalog()
+  const hasSaveError = useSetting('hasSaveError')
   const moreVoicesSheet = useModal()
   const defaultOption = useMemo(
     () => ({
       title: t('voices.systemDefault.title'),
       caption: t('voices.systemDefault.caption'),
       previewVoice: null,
+      isInSystemGroup: true,
     }),
     [t]
   )
@@ -68,6 +72,7 @@ export function VoicesScreen(): ReactElement {
           </RowGroup>
         }
       />
+      {hasSaveError && <SaveErrorNotice />}
       <MoreVoicesSheet modal={moreVoicesSheet} />
     </Screen>
   )

@@ -15,37 +15,47 @@ export type VoiceListItem = { key: string } & (
   | { type: 'personalVoiceStatus' }
 )
 
-function createGroupItems(
-  group: VoiceGroup,
-  voices: (VoiceDescription | null)[]
-): VoiceListItem[] {
-  const voiceItems = voices.map((voice, index): VoiceListItem => ({
+interface ListOptions {
+  isPersonalVoiceSupported: boolean
+  isDefaultInSystemGroup: boolean
+}
+
+function createVoiceItems(voices: VoiceItem['voice'][]): VoiceListItem[] {
+  return voices.map((voice, index) => ({
     type: 'voice',
     key: voice ? `voice:${voice.id}` : 'defaultOption',
     voice,
     isFirst: index === 0,
     isLast: index === voices.length - 1,
   }))
-  return [{ type: 'heading', key: group, group }, ...voiceItems]
+}
+
+function addHeading(
+  group: VoiceGroup,
+  items: VoiceListItem[]
+): VoiceListItem[] {
+  if (items.length === 0) return []
+  return [{ type: 'heading', key: group, group }, ...items]
 }
 
 /** Personal comes first where it is supported, because System can fill the screen. */
 export function createListItems(
   { system, personal, premium }: GroupedVoices,
-  isPersonalVoiceSupported: boolean
+  { isPersonalVoiceSupported, isDefaultInSystemGroup }: ListOptions
 ): VoiceListItem[] {
-  const personalItems = createGroupItems('personal', personal)
-  if (personal.length === 0) {
-    personalItems.push({
-      type: 'personalVoiceStatus',
-      key: 'personalVoiceStatus',
-    })
-  }
+  const leadingItems = isDefaultInSystemGroup ? [] : createVoiceItems([null])
+  const systemVoices = isDefaultInSystemGroup ? [null, ...system] : system
+  const personalItems = addHeading(
+    'personal',
+    personal.length > 0
+      ? createVoiceItems(personal)
+      : [{ type: 'personalVoiceStatus', key: 'personalVoiceStatus' }]
+  )
   const otherItems = [
-    ...createGroupItems('system', [null, ...system]),
-    ...(premium.length > 0 ? createGroupItems('premium', premium) : []),
+    ...addHeading('system', createVoiceItems(systemVoices)),
+    ...addHeading('premium', createVoiceItems(premium)),
   ]
   return isPersonalVoiceSupported
-    ? [...personalItems, ...otherItems]
-    : [...otherItems, ...personalItems]
+    ? [...leadingItems, ...personalItems, ...otherItems]
+    : [...leadingItems, ...otherItems, ...personalItems]
 }
