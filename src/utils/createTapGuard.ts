@@ -1,4 +1,4 @@
-const REPEAT_INTERVAL_MS = 500
+export const REPEAT_INTERVAL_MS = 500
 
 export type AcceptTap = (controlId: string) => boolean
 
