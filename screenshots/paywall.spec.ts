@@ -50,6 +50,6 @@ test('already Premium', async ({ page, openApp, captureScreenshot }) => {
     .click()
   await page.getByRole('button', { name: 'Dismiss' }).waitFor()
   await app.evaluate(({ billing }) => billing.grantPremium())
-  await clickButton(page, 'Get Premium')
+  await clickButton(page, 'Upgrade')
   await captureScreenshot('paywall-already-premium')
 })

@@ -205,7 +205,7 @@ describe('already Premium', () => {
     services.billing.grantPremium()
     await advanceTime(0)
 
-    await pressButton('Get Premium')
+    await pressButton('Upgrade')
 
     expect(screen.getByText('Manage subscription')).toBeOnTheScreen()
     expect(screen.queryByText('Purchase')).toBeNull()
