@@ -1,3 +1,4 @@
+import { createPlaceholders } from '@/database/createPlaceholders'
 import type {
   Database,
   SqlStatement,
@@ -89,11 +90,10 @@ export async function readAllItems(database: Database): Promise<LibraryItem[]> {
 
 export function createSaveStatements(item: LibraryItem): SqlStatement[] {
   const columns = COLUMNS[item.type]
-  const placeholders = columns.map(() => '?')
   const row: ItemRow = { ...item, favourite: Number(item.favourite) }
   return [
     {
-      sql: `INSERT OR REPLACE INTO ${item.type} (${columns.join()}) VALUES (${placeholders.join()})`,
+      sql: `INSERT OR REPLACE INTO ${item.type} (${columns.join()}) VALUES (${createPlaceholders(columns)})`,
       parameters: columns.map((column) => row[column] ?? null),
     },
     { sql: 'DELETE FROM tombstone WHERE id = ?', parameters: [item.id] },
