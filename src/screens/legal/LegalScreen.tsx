@@ -14,7 +14,7 @@ const SECTION_KEYS = {
     'privacy.calls',
     'privacy.sync',
     'privacy.backups',
-    ...(config.sentryDsn ? (['privacy.crashReports'] as const) : []),
+    'privacy.crashReports',
     'privacy.purchases',
     'privacy.deletion',
   ],
@@ -34,11 +34,14 @@ export function LegalScreen({
   const { t } = useTranslation()
   const providerNames = useProviderNames()
   const { page } = route.params
+  const sectionKeys = SECTION_KEYS[page].filter(
+    (key) => key !== 'privacy.crashReports' || config.sentryDsn !== null
+  )
 
   return (
     <ScrollScreen variant="stack" contentStyle={styles.content}>
       <AppText variant="title">{t(`about.${page}.introduction`)}</AppText>
-      {SECTION_KEYS[page].map((key) => (
+      {sectionKeys.map((key) => (
         <View key={key} style={styles.section}>
           <AppText role="heading" aria-level={2} variant="bodyStrong">
             {t(`about.${key}.title`)}

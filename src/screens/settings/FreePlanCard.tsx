@@ -57,6 +57,7 @@ export function FreePlanCard(): ReactElement {
           size="compact"
           label={t('settings.plan.upgrade')}
           onPress={() => navigation.navigate('Paywall')}
+          style={styles.upgradeButton}
         />
       </PlanHeader>
       {status === 'ready' && (
@@ -90,6 +91,7 @@ export function FreePlanCard(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  upgradeButton: { flexGrow: 1 },
   meters: {
     flexDirection: 'row',
     flexWrap: 'wrap',

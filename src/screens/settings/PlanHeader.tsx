@@ -44,5 +44,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
   },
-  text: { flexGrow: 1, flexShrink: 1 },
+  // Takes the free space from `children`, which grow only once they wrap.
+  text: { flexGrow: 100, flexShrink: 1 },
 })

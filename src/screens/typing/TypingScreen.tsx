@@ -41,6 +41,8 @@ export function TypingScreen(): ReactElement {
           </RowGroupItem>
         )}
         ListHeaderComponent={TypingHeader}
+        // With the default, adding a first row would scroll the header.
+        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       <View style={styles.notices}>

@@ -1,0 +1,72 @@
+import { expect, test } from './support/fixtures'
+import { clickButton } from './support/libraryActions'
+import {
+  createNumberedPronunciations,
+  openSettings,
+  openTyping,
+  triggerRenderError,
+} from './support/settingsActions'
+import { getTranscriptLines, sendLine } from './support/talkActions'
+
+test('restoring a purchase unlocks Auto-Join', async ({ page, openApp }) => {
+  await openApp({
+    billing: { requiresRestore: true },
+    beforeMount: (services) => services.billing.grantPremium(),
+  })
+  await openSettings(page)
+
+  await clickButton(page, 'Restore purchases')
+  await clickButton(page, 'OK')
+  await page.getByRole('switch', { name: 'Auto-Join' }).click()
+
+  await expect(page.getByRole('switch', { name: 'Auto-Join' })).toBeChecked()
+})
+
+test('a pronunciation changes the speech but not the transcript', async ({
+  page,
+  openApp,
+}) => {
+  const app = await openApp()
+  await openTyping(page)
+  await clickButton(page, 'Add a word')
+  await page.getByRole('textbox', { name: 'Word or name' }).fill('Siobhan')
+  await page.keyboard.press('Enter')
+  await page.keyboard.type('Shiv-awn')
+  await clickButton(page, 'Save')
+  await page.getByRole('button', { name: 'Edit Siobhan' }).waitFor()
+  await app.restartApp()
+
+  await sendLine(page, 'This is Siobhan.')
+
+  await expect.poll(app.getSpokenTexts).toEqual(['This is Shiv-awn.'])
+  await expect(getTranscriptLines(page)).toContainText('This is Siobhan.')
+})
+
+test('the list renders only a window of 1,000 pronunciations', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ pronunciations: createNumberedPronunciations(1000) })
+
+  await openTyping(page)
+
+  await expect(page.getByText('Name0000')).toBeVisible()
+  expect(await page.getByText(/^Name\d+$/).count()).toBeLessThan(50)
+})
+
+test('queued lines are spoken after a render error', async ({
+  page,
+  openApp,
+  pageErrors,
+}) => {
+  const app = await openApp({ speechSynthesizer: { mode: 'manual' } })
+  await sendLine(page, 'First.')
+  await sendLine(page, 'Second.')
+
+  await triggerRenderError(app)
+  await clickButton(page, 'Back to Talk')
+  await app.evaluate((services) => services.speechSynthesizer.emitFinish())
+
+  await expect.poll(app.getSpokenTexts).toEqual(['First.', 'Second.'])
+  expect(pageErrors.splice(0)).toHaveLength(1)
+})
