@@ -43,6 +43,23 @@ test('sets up a Goodbye from Talk and plays it after a restart', async ({
   await expect.poll(app.getSpokenTexts).toEqual(['Bye now'])
 })
 
+test('ignores a repeated tap that lands on the auto-play row', async ({
+  page,
+  openApp,
+}) => {
+  await page.clock.install()
+  await openApp({ isPremium: true })
+  await clickButton(page, 'Greeting')
+  await page.getByRole('button', { name: 'Use this Greeting' }).waitFor()
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await clickButton(page, 'Use this Greeting')
+  await page.getByRole('button', { name: 'Change Greeting' }).waitFor()
+
+  await page.getByText('Auto-play Greeting').click({ force: true })
+
+  await expect(page.getByRole('switch')).not.toBeChecked()
+})
+
 test('keeps the wording after the Paywall closes', async ({
   page,
   openApp,

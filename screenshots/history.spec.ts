@@ -48,6 +48,13 @@ test('plans and settings', async ({ page, openApp, captureScreenshot }) => {
   }
 })
 
+test('turning History off', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(SAVED_CALLS)
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await page.getByRole('switch', { name: 'Keep history' }).click()
+  await captureScreenshot('history-delete-offer')
+})
+
 test('loading', async ({ page, openApp, captureScreenshot }) => {
   await openApp({
     isPremium: true,

@@ -70,6 +70,20 @@ it('closes every pushed screen', async () => {
   ).toBeNull()
 })
 
+it('closes a History dialog that would cover Talk', async () => {
+  const { services } = await renderTab('History', {
+    ...AUTOMATIC_OPTIONS,
+    history: [{ lines: ['Hi'] }],
+  })
+  await pressButton('Delete all')
+
+  await connectCall(services)
+
+  expect(
+    screen.queryByText('Delete all History?', { includeHiddenElements: true })
+  ).toBeNull()
+})
+
 it('greets without leaving an editor that has unsaved work', async () => {
   const { services } = await renderTab('Library', AUTOMATIC_OPTIONS)
   await pressButton('New phrase')

@@ -1,6 +1,8 @@
 import type { Database } from '@/services/database/Database'
 
 const PURGE_STATEMENTS = [
+  // A rollback journal in PERSIST mode otherwise keeps old pages after a commit.
+  'PRAGMA journal_size_limit = 0',
   // secure_delete zeroes a deleted row, but not the copy that SQLite can leave
   // in the unused part of a page when it moves the row to rebalance a table.
   'VACUUM',
