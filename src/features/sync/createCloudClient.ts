@@ -1,8 +1,6 @@
-import { CloudSyncError, type CloudSync } from '@/services/cloud-sync/CloudSync'
+import type { CloudSync } from '@/services/cloud-sync/CloudSync'
 import { runUnlessAborted } from '@/utils/runUnlessAborted'
 
-/** A platform request that never settles would block every later cycle. */
-const CLOUD_TIMEOUT_MS = 30_000
 const SYNC_KEY_BYTE_COUNT = 32
 
 // Installed by react-native-get-random-values.
@@ -28,26 +26,14 @@ export function createCloudClient(
   cloudSync: CloudSync,
   signal: AbortSignal
 ): CloudClient {
-  function sendRequest<Result>(
-    request: () => Promise<Result>
-  ): Promise<Result> {
-    return new Promise((resolve, reject) => {
-      const timer = setTimeout(
-        () => reject(new CloudSyncError('unavailable')),
-        CLOUD_TIMEOUT_MS
-      )
-      runUnlessAborted(signal, request)
-        .finally(() => clearTimeout(timer))
-        .then(resolve, reject)
-    })
-  }
-
   return {
     getSyncKey: () =>
-      sendRequest(() => cloudSync.getOrCreateSyncKey(generateSyncKey())),
+      runUnlessAborted(signal, () =>
+        cloudSync.getOrCreateSyncKey(generateSyncKey())
+      ),
     readSettingsDocument: () =>
-      sendRequest(() => cloudSync.readSettingsDocument()),
+      runUnlessAborted(signal, () => cloudSync.readSettingsDocument()),
     writeSettingsDocument: (json) =>
-      sendRequest(() => cloudSync.writeSettingsDocument(json)),
+      runUnlessAborted(signal, () => cloudSync.writeSettingsDocument(json)),
   }
 }
