@@ -10,13 +10,15 @@ import { useSyncSummary } from './useSyncSummary'
 
 function SyncStatusRow(): ReactElement {
   const navigation = useNavigation()
-  const { icon, title, details } = useSyncSummary()
+  const { phase, icon, title, details } = useSyncSummary()
+  const hasFailure = phase === 'paused' || phase === 'incomplete'
 
   return (
     <ListRow
       icon={icon}
       title={title}
       caption={details}
+      color={hasFailure ? 'warning' : undefined}
       hasChevron
       onPress={() => navigation.navigate('CloudSync')}
     />

@@ -36,7 +36,6 @@ function DeletionNotice({ result }: { result: DeletionResult }): ReactElement {
 export function CloudSyncScreen(): ReactElement {
   const { t } = useTranslation()
   const { sync } = useRuntime()
-  const isEnabled = useStore(sync.store, (state) => state.isEnabled)
   // After an account change, the reachable copy is not the one this phone made.
   const canDeleteCopy = useStore(
     sync.store,
@@ -53,11 +52,13 @@ export function CloudSyncScreen(): ReactElement {
 
   return (
     <>
-      <ScrollScreen variant="stack">
+      <ScrollScreen
+        variant="stack"
+        footer={deletionResult && <DeletionNotice result={deletionResult} />}
+      >
         <SyncStatusCard />
-        {isEnabled && <FailedItemsSection />}
+        <FailedItemsSection />
         <SyncScopeSection />
-        {deletionResult && <DeletionNotice result={deletionResult} />}
         {canDeleteCopy && (
           <RowGroup>
             <ListRow
