@@ -9,6 +9,8 @@ const INITIAL_STATES = {
   denied: { callAudio: { injectionPermission: 'denied' } },
   ready: { callAudio: { injectionPermission: 'granted' } },
   injecting: {
+    isPremium: true,
+    settings: { autoJoin: true },
     callAudio: { injectionPermission: 'granted' },
     beforeMount: connectCall,
   },

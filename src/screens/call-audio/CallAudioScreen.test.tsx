@@ -40,9 +40,11 @@ describe('CallAudioScreen', () => {
     [true, 'Sent into the call'],
     [false, 'Use the speaker for this call'],
   ])(
-    'reports a call with isInjectionAccepted=%s',
+    'reports a joined call with isInjectionAccepted=%s',
     async (isInjectionAccepted, expectedText) => {
       const { services } = await renderCallAudio({
+        isPremium: true,
+        settings: { autoJoin: true },
         callAudio: { injectionPermission: 'granted', isInjectionAccepted },
       })
 

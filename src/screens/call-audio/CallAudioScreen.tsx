@@ -17,11 +17,11 @@ export function CallAudioScreen(): ReactElement {
   const { t } = useTranslation()
   const { calls, services } = useRuntime()
   const audioStatus = useStore(calls.audio.store)
-  const isInCall = useCallPhase() !== 'idle'
+  const callPhase = useCallPhase()
   const deliveryStatus = getDeliveryStatus(
     audioStatus,
     services.device.platform,
-    isInCall
+    callPhase
   )
 
   return (

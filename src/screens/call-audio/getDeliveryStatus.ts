@@ -1,4 +1,5 @@
 import { canInjectAudio } from '@/features/calls/callDelivery'
+import type { CallPhase } from '@/features/calls/CallState'
 import type { CallAudioStatus } from '@/services/call-audio/CallAudio'
 import type { DevicePlatform } from '@/services/device/Device'
 
@@ -13,13 +14,14 @@ export type DeliveryStatus =
 export function getDeliveryStatus(
   audioStatus: CallAudioStatus,
   platform: DevicePlatform,
-  isInCall: boolean
+  callPhase: CallPhase
 ): DeliveryStatus {
   if (platform === 'android') return 'android'
   if (audioStatus.injectionPermission === 'unsupported') return 'olderIos'
   if (audioStatus.injectionPermission !== 'granted') return 'needsSetup'
-  if (!isInCall) return 'ready'
-  return canInjectAudio(audioStatus) ? 'injecting' : 'injectionUnavailable'
+  if (callPhase === 'idle') return 'ready'
+  if (!canInjectAudio(audioStatus)) return 'injectionUnavailable'
+  return callPhase === 'joined' ? 'injecting' : 'ready'
 }
 
 export function isSpeakerRequired(status: DeliveryStatus): boolean {

@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1 },
   content: {
     flexGrow: 1,
+    justifyContent: 'center',
     gap: spacing.xl,
     paddingTop: spacing.sm,
     paddingBottom: spacing.lg,

@@ -1,9 +1,9 @@
 import { useWindowDimensions } from 'react-native'
 import { MAX_FONT_SCALE } from '@/components/theme/tokens'
 
-/** Both are window heights divided by the font scale. */
+/** Both thresholds grow with the text size. */
 const MIN_HEIGHT_FOR_REGULAR_LAYOUT = 640
-const MIN_HEIGHT_FOR_ILLUSTRATION = 300
+const MIN_LONG_SIDE_FOR_ILLUSTRATION = 400
 
 interface OnboardingLayout {
   isCompact: boolean
@@ -14,12 +14,13 @@ interface OnboardingLayout {
 
 export function useOnboardingLayout(): OnboardingLayout {
   const { width, height, fontScale } = useWindowDimensions()
-  const scaledHeight = height / Math.min(fontScale, MAX_FONT_SCALE)
-  const isCompact = scaledHeight < MIN_HEIGHT_FOR_REGULAR_LAYOUT
+  const textScale = Math.min(fontScale, MAX_FONT_SCALE)
+  const isCompact = height < MIN_HEIGHT_FOR_REGULAR_LAYOUT * textScale
 
   return {
     isCompact,
     isHorizontal: isCompact && width > height,
-    hasIllustration: scaledHeight >= MIN_HEIGHT_FOR_ILLUSTRATION,
+    hasIllustration:
+      Math.max(width, height) >= MIN_LONG_SIDE_FOR_ILLUSTRATION * textScale,
   }
 }

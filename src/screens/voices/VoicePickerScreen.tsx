@@ -44,7 +44,7 @@ export function VoicePickerScreen({
         selectedVoiceId={voiceId}
         onSelect={returnVoice}
         header={
-          <View style={styles.column}>
+          <View style={[styles.column, styles.header]}>
             <LanguageFilter catalog={catalog} />
             <PreviewUnavailableNotice />
           </View>
@@ -56,4 +56,5 @@ export function VoicePickerScreen({
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
+  header: { paddingBottom: spacing.md },
 })
