@@ -42,14 +42,12 @@ describe('CallAudioScreen', () => {
   ])(
     'reports a joined call with isInjectionAccepted=%s',
     async (isInjectionAccepted, expectedText) => {
-      const { services } = await renderCallAudio({
+      await renderCallAudio({
         isPremium: true,
         settings: { autoJoin: true },
         callAudio: { injectionPermission: 'granted', isInjectionAccepted },
+        beforeMount: ({ callObserver }) => callObserver.connectCall(),
       })
-
-      services.callObserver.connectCall()
-      await advanceTime(0)
 
       expect(screen.getByText(expectedText)).toBeOnTheScreen()
     }
