@@ -6,8 +6,7 @@ import path from 'node:path'
 
 const PLATFORMS = ['ios', 'android']
 const OUTPUT_DIRECTORY = 'build/bundles'
-const DEVELOPMENT_SOURCE =
-  /^(dev|e2e|bench|screenshots)\/|^src\/.*(\.test\.|__fixtures__)/
+const DEVELOPMENT_SOURCE = /^(dev|e2e|bench|screenshots)\/|^src\/.*\.test\./
 const HERMESC_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin'
 

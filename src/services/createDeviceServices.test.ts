@@ -1,10 +1,7 @@
 import { NativeModules, Platform } from 'react-native'
-import './audio-output/__fixtures__/nativeCallAudio'
-import { createUtterance } from './speech-synthesizer/__fixtures__/createUtterance'
-import {
-  nativeTts,
-  resetNativeTts,
-} from './speech-synthesizer/__fixtures__/nativeTts'
+import '@dev/native-mocks/nativeCallAudio'
+import { createUtterance } from '@dev/native-mocks/createUtterance'
+import { nativeTts, resetNativeTts } from '@dev/native-mocks/nativeTts'
 
 // SQLite, RNFSManager, AudioAPIModule and RNAsyncStorage are absent, and the
 // empty modules throw on any call.

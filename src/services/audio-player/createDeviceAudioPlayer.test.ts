@@ -1,17 +1,13 @@
 import {
   emitToSubscription,
   nativeAudioApi,
-} from '@/services/audio-output/__fixtures__/nativeAudioApi'
+} from '@dev/native-mocks/nativeAudioApi'
 import {
   nativeSession,
   resetNativeSession,
-} from '@/services/audio-output/__fixtures__/nativeCallAudio'
+} from '@dev/native-mocks/nativeCallAudio'
 import { createAudioSession } from '@/services/audio-output/createAudioSession'
-import {
-  disk,
-  resetDisk,
-  seedFile,
-} from '@/services/file-storage/__fixtures__/nativeFileSystem'
+import { disk, resetDisk, seedFile } from '@dev/native-mocks/nativeFileSystem'
 import { createDeviceAudioPlayer } from './createDeviceAudioPlayer'
 
 let contexts

@@ -5,7 +5,7 @@ import {
   listDiskPaths,
   resetDisk,
   seedFile,
-} from '@/services/file-storage/__fixtures__/nativeFileSystem'
+} from '@dev/native-mocks/nativeFileSystem'
 
 const getLocales = jest.fn(() => [])
 NativeModules.RNLocalize = { getLocales, uses24HourClock: () => true }

@@ -6,7 +6,7 @@ import {
   listDiskPaths,
   resetDisk,
   seedFile,
-} from './__fixtures__/nativeFileSystem'
+} from '@dev/native-mocks/nativeFileSystem'
 import { createDeviceFileStorage } from './createDeviceFileStorage'
 
 const storage = createDeviceFileStorage()

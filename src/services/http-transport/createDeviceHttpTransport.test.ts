@@ -4,7 +4,7 @@ import {
   listDiskPaths,
   resetDisk,
   seedFile,
-} from '@/services/file-storage/__fixtures__/nativeFileSystem'
+} from '@dev/native-mocks/nativeFileSystem'
 import { StorageFullError } from '@/services/StorageFullError'
 import { createDeviceHttpTransport } from './createDeviceHttpTransport'
 

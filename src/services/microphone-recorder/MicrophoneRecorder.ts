@@ -1,6 +1,6 @@
 import type { StoragePath } from '@/services/file-storage/FileStorage'
 
-/** A complete mono m4a file at `drafts/<uuid>.m4a`. */
+/** A mono file in `drafts`: m4a, or wav when the m4a is incomplete. */
 export interface AudioClip {
   path: StoragePath
   durationSec: number

@@ -3,25 +3,25 @@ import {
   clearAudioSubscriptions,
   emitAudioEvent,
   nativeAudioApi,
-} from '@/services/audio-output/__fixtures__/nativeAudioApi'
+} from '@dev/native-mocks/nativeAudioApi'
 import {
   nativeSession,
   resetNativeSession,
-} from '@/services/audio-output/__fixtures__/nativeCallAudio'
+} from '@dev/native-mocks/nativeCallAudio'
 import { createAudioSession } from '@/services/audio-output/createAudioSession'
 import { loadAudioApi } from '@/services/audio-output/loadAudioApi'
 import {
   disk,
   listDiskPaths,
   resetDisk,
-} from '@/services/file-storage/__fixtures__/nativeFileSystem'
+} from '@dev/native-mocks/nativeFileSystem'
 import { StorageFullError } from '@/services/StorageFullError'
 import { waitForDelay } from '@/utils/waitForDelay'
 import {
   emitMicrophoneInput,
   nativeRecorder,
   resetNativeRecorder,
-} from './__fixtures__/nativeRecorder'
+} from '@dev/native-mocks/nativeRecorder'
 import { createDeviceMicrophoneRecorder } from './createDeviceMicrophoneRecorder'
 
 const listener = { onProgress: jest.fn(), onInterruption: jest.fn() }

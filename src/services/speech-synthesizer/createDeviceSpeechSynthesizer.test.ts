@@ -2,15 +2,15 @@ import { NativeModules, Platform } from 'react-native'
 import {
   nativeSession,
   resetNativeSession,
-} from '@/services/audio-output/__fixtures__/nativeCallAudio'
+} from '@dev/native-mocks/nativeCallAudio'
 import { createAudioSession } from '@/services/audio-output/createAudioSession'
 import { waitForDelay } from '@/utils/waitForDelay'
-import { createUtterance } from './__fixtures__/createUtterance'
+import { createUtterance } from '@dev/native-mocks/createUtterance'
 import {
   emitTtsEvent,
   nativeTts,
   resetNativeTts,
-} from './__fixtures__/nativeTts'
+} from '@dev/native-mocks/nativeTts'
 import { createDeviceSpeechSynthesizer } from './createDeviceSpeechSynthesizer'
 
 function createSynthesizer(platform) {

@@ -1,5 +1,5 @@
-import { createUtterance } from './__fixtures__/createUtterance'
-import { nativeTts, resetNativeTts } from './__fixtures__/nativeTts'
+import { createUtterance } from '@dev/native-mocks/createUtterance'
+import { nativeTts, resetNativeTts } from '@dev/native-mocks/nativeTts'
 import { createIosSpeechEngine } from './createIosSpeechEngine'
 
 const engine = createIosSpeechEngine()

@@ -1,4 +1,4 @@
-import type { Utterance } from '../SpeechSynthesizer'
+import type { Utterance } from '@/services/speech-synthesizer/SpeechSynthesizer'
 
 export function createUtterance(overrides: Partial<Utterance> = {}): Utterance {
   return {

@@ -1,11 +1,5 @@
-import {
-  emitAudioEvent,
-  nativeAudioApi,
-} from '@/services/audio-output/__fixtures__/nativeAudioApi'
-import {
-  disk,
-  seedFile,
-} from '@/services/file-storage/__fixtures__/nativeFileSystem'
+import { emitAudioEvent, nativeAudioApi } from './nativeAudioApi'
+import { disk, seedFile } from './nativeFileSystem'
 
 // The native recorder and decoder. An m4a is one byte, which holds its duration
 // in seconds once the encoder has closed it, and 0 until then.
