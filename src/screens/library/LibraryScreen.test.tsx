@@ -6,6 +6,7 @@ import {
   pressButton,
   renderLibrary,
 } from '@dev/testing/libraryActions'
+import { createSyncNetwork } from '@dev/testing/sync/createSyncNetwork'
 
 const SYNC_ENABLED = { isPremium: true, settings: { syncEnabled: true } }
 
@@ -41,6 +42,17 @@ it('shows the items on Retry after the database failed to open', async () => {
   await pressButton('Retry')
 
   expect(screen.getByText('My address')).toBeOnTheScreen()
+})
+
+it('still speaks on Talk when the database cannot open', async () => {
+  const { services } = await renderLibrary({
+    beforeMount: (fakes) => fakes.databaseProvider.library.failAllCalls(),
+  })
+  fireEvent.press(screen.getByRole('tab', { name: 'Talk' }))
+
+  await pressButton('Yes')
+
+  expect(services.speechSynthesizer.spokenTexts).toHaveLength(1)
 })
 
 it('shows only the phrases that match the search', async () => {
@@ -95,6 +107,15 @@ it('marks missing audio and disables its play button', async () => {
 
   expect(screen.getByText('Audio missing')).toBeOnTheScreen()
   expect(screen.getByLabelText('Play My laugh')).toBeDisabled()
+})
+
+it('marks a recording that the server rejected', async () => {
+  const network = createSyncNetwork({ maxMediaBytes: 1 })
+  const recordings = [{ title: 'My laugh' }]
+
+  await renderLibrary(network.createDeviceOptions({ recordings }), 'Recordings')
+
+  expect(await screen.findByText('Not synced')).toBeOnTheScreen()
 })
 
 it('syncs on pull to refresh', async () => {
