@@ -45,23 +45,23 @@ export function createDeviceSpeechSynthesizer(
     stopUtterance()
     const id = String(++utteranceCount)
     active = { id, listener }
-    const outcome =
-      engine.getStatus() === 'ready'
-        ? sendToEngine(utterance, id)
-        : engine.loadVoices().then(() => sendToEngine(utterance, id))
-    outcome.then(
-      (failure) => failure && endUtterance(id, failure),
-      () => endUtterance(id, 'engineError')
-    )
+    sendToEngine(utterance, id)
+      // A rejected utterance was not queued. The retry reconnects the engine.
+      .catch(() => sendToEngine(utterance, id))
+      .then(
+        (failure) => failure && endUtterance(id, failure),
+        () => endUtterance(id, 'engineError')
+      )
   }
 
-  /** Nothing is awaited before the native call: a render could run first. */
+  /** A ready engine is called with no `await`, so that no render runs first. */
   async function sendToEngine(
     utterance: Utterance,
     id: string
   ): Promise<OutputFailure | null> {
+    if (engine.getStatus() !== 'ready') await engine.loadVoices()
     if (active?.id !== id) return null
-    if (engine.getStatus() === 'missing') return 'engineMissing'
+    if (engine.getStatus() !== 'ready') return 'engineMissing'
     if (!audioSession.beginPlayback('speech', utterance.delivery)) {
       return 'audioUnavailable'
     }
