@@ -1,4 +1,6 @@
+import { Platform } from 'react-native'
 import NativeCallAudio from '@modules/specs/NativeCallAudio'
+import { POLL_INTERVAL_MS } from '@/services/app-lifecycle/startForegroundPolling'
 import { createDeviceCallAudio } from './createDeviceCallAudio'
 
 jest.mock('@modules/specs/NativeCallAudio', () => ({
@@ -96,4 +98,50 @@ it.each([true, false])('sets background playback to %s', (isEnabled) => {
   expect(NativeCallAudio.setBackgroundPlaybackEnabled).toHaveBeenCalledWith(
     isEnabled
   )
+})
+
+describe('route polling on Android', () => {
+  async function subscribeOnApiLevel(apiLevel) {
+    jest.replaceProperty(Platform, 'OS', 'android')
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(apiLevel)
+    NativeCallAudio.getStatus.mockImplementation(async () => ({
+      ...ANDROID_STATUS,
+    }))
+    const routes = []
+    createDeviceCallAudio().subscribeToStatus(({ route }) => routes.push(route))
+    await jest.advanceTimersByTimeAsync(0)
+    return routes
+  }
+
+  beforeEach(() => jest.useFakeTimers())
+  afterEach(() => {
+    jest.clearAllTimers()
+    jest.restoreAllMocks()
+  })
+
+  it('reports a switch to the earpiece before Android 12', async () => {
+    const routes = await subscribeOnApiLevel(30)
+
+    NativeCallAudio.getStatus.mockResolvedValue({
+      ...ANDROID_STATUS,
+      route: 'earpiece',
+    })
+    await jest.advanceTimersByTimeAsync(POLL_INTERVAL_MS)
+
+    expect(routes).toEqual(['speaker', 'earpiece'])
+  })
+
+  it('does not repeat an unchanged status', async () => {
+    const routes = await subscribeOnApiLevel(30)
+
+    await jest.advanceTimersByTimeAsync(3 * POLL_INTERVAL_MS)
+
+    expect(routes).toEqual(['speaker'])
+  })
+
+  it('does not poll from Android 12', async () => {
+    await subscribeOnApiLevel(31)
+
+    expect(NativeCallAudio.getStatus).not.toHaveBeenCalled()
+  })
 })

@@ -6,9 +6,9 @@ import type {
 } from '@modules/specs/NativeCallObserver'
 import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
 import type { AppLifecycle } from '@/services/app-lifecycle/AppLifecycle'
+import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
 import { combineSubscriptions, createEmitter } from '@/utils/subscriptions'
 import type { CallObserver, ObservedCall } from './CallObserver'
-import { startForegroundPolling } from './startForegroundPolling'
 
 /** Android: derives at most one call from the `AudioManager` mode. */
 export function createAudioModeObserver(

@@ -2,11 +2,11 @@ import type CallKeep from 'react-native-callkeep'
 import NativeCallAudio from '@modules/specs/NativeCallAudio'
 import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
 import type { AppLifecycle } from '@/services/app-lifecycle/AppLifecycle'
+import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
 import { createMutex } from '@/utils/createMutex'
 import { combineSubscriptions, createEmitter } from '@/utils/subscriptions'
 import type { CallObserver, ObservedCall } from './CallObserver'
 import { type CallSignals, createCallTracker } from './createCallTracker'
-import { startForegroundPolling } from './startForegroundPolling'
 
 /** iOS: polls CallKit, because callkeep has no event for another app's call. */
 export function createCallKitObserver(

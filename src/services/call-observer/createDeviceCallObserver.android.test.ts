@@ -1,7 +1,7 @@
 import { AppState } from 'react-native'
 import NativeCallObserver from '@modules/specs/NativeCallObserver'
+import { POLL_INTERVAL_MS } from '@/services/app-lifecycle/startForegroundPolling'
 import { createDeviceCallObserver } from './createDeviceCallObserver'
-import { POLL_INTERVAL_MS } from './startForegroundPolling'
 
 jest.mock('react-native-callkeep', () => {
   throw new Error('react-native-callkeep was evaluated on Android')

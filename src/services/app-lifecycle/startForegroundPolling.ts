@@ -1,5 +1,5 @@
-import type { AppLifecycle } from '@/services/app-lifecycle/AppLifecycle'
 import type { Unsubscribe } from '@/utils/subscriptions'
+import type { AppLifecycle } from './AppLifecycle'
 
 export const POLL_INTERVAL_MS = 500
 
