@@ -7,19 +7,34 @@ import {
   seedFile,
 } from '@dev/native-mocks/nativeFileSystem'
 
-const getLocales = jest.fn(() => [])
+const getLocales = jest.fn()
 NativeModules.RNLocalize = { getLocales, uses24HourClock: () => true }
 NativeModules.RNBootSplash = {}
 const { createDevice } = jest.requireActual('./createDevice')
 
-beforeEach(resetDisk)
+beforeEach(() => {
+  resetDisk()
+  getLocales.mockReturnValue([])
+})
 
 it('lists the language tags in order of preference', () => {
-  getLocales.mockReturnValueOnce([
+  getLocales.mockReturnValue([
     { languageTag: 'fr-CA' },
     { languageTag: 'en-GB' },
   ])
   expect(createDevice().languageTags).toEqual(['fr-CA', 'en-GB'])
+})
+
+it('follows a language change in a running process', () => {
+  const device = createDevice()
+  getLocales.mockReturnValue([{ languageTag: 'fr-FR' }])
+  expect(device.languageTags).toEqual(['fr-FR'])
+})
+
+it('returns the same array while the languages are unchanged', () => {
+  const device = createDevice()
+  const firstTags = device.languageTags
+  expect(device.languageTags).toBe(firstTags)
 })
 
 it('falls back to English when the system lists no locale', () => {

@@ -38,10 +38,13 @@
         android:usesCleartextTraffic="${usesCleartextTraffic}"
         tools:replace="android:supportsRtl">
 
-        <!-- `navigation` keeps the activity alive when a hardware keyboard connects during a call. -->
+        <!--
+          Recreating the activity ends a joined call and loses the draft. `navigation` covers a
+          hardware keyboard that connects, and `fontScale` a change of text size.
+        -->
         <activity
             android:name=".MainActivity"
-            android:configChanges="keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
+            android:configChanges="fontScale|keyboard|keyboardHidden|navigation|orientation|screenLayout|screenSize|smallestScreenSize|uiMode"
             android:exported="true"
             android:launchMode="singleTask"
             android:theme="@style/BootTheme"
