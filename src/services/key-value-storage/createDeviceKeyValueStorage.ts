@@ -3,6 +3,7 @@ import { createMutex } from '@/utils/createMutex'
 import type { KeyValueStorage } from './KeyValueStorage'
 
 export function createDeviceKeyValueStorage(): KeyValueStorage {
+  // ios/Sayline/SettingsBackup.swift names this database too.
   const storage = createAsyncStorage('sayline')
   // Each native call is a separate task, so overlapping calls can reorder.
   const runExclusive = createMutex()
