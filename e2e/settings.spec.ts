@@ -30,8 +30,7 @@ test('a pronunciation changes the speech but not the transcript', async ({
   await openTyping(page)
   await clickButton(page, 'Add a word')
   await page.getByRole('textbox', { name: 'Word or name' }).fill('Siobhan')
-  await page.keyboard.press('Enter')
-  await page.keyboard.type('Shiv-awn')
+  await page.getByRole('textbox', { name: 'How to say it' }).fill('Shiv-awn')
   await clickButton(page, 'Save')
   await page.getByRole('button', { name: 'Edit Siobhan' }).waitFor()
   await app.restartApp()
@@ -40,6 +39,21 @@ test('a pronunciation changes the speech but not the transcript', async ({
 
   await expect.poll(app.getSpokenTexts).toEqual(['This is Shiv-awn.'])
   await expect(getTranscriptLines(page)).toContainText('This is Siobhan.')
+})
+
+test('Enter moves from the word to its spoken text', async ({
+  page,
+  openApp,
+}) => {
+  await openApp()
+  await openTyping(page)
+  await clickButton(page, 'Add a word')
+
+  await page.getByRole('textbox', { name: 'Word or name' }).press('Enter')
+
+  await expect(
+    page.getByRole('textbox', { name: 'How to say it' })
+  ).toBeFocused()
 })
 
 test('the list renders only a window of 1,000 pronunciations', async ({
