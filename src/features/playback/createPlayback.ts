@@ -124,7 +124,7 @@ export function createPlayback({
     sourceId: string,
     context: StepContext
   ): void {
-    if (!store.getState().canPreview || !acceptTap(sourceId)) return
+    if (!store.getState().canPreview) return
 
     stopPreview()
     queue.enqueueItem({

@@ -7,7 +7,7 @@ import {
   type HistoryFailure,
 } from '@/features/history/HistoryFailure'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { AnnouncedNotice } from '@/screens/library/editing/AnnouncedNotice'
+import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
 
 export type DeletionTarget = 'all' | { sessionId: string }
 

@@ -10,7 +10,7 @@ import {
 } from '@/features/recordings/import/importAudioFile'
 import type { ImportFailure } from '@/features/recordings/import/ImportError'
 import { formatDuration } from '@/i18n/formatDuration'
-import { AnnouncedNotice } from './editing/AnnouncedNotice'
+import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
 
 const SIZE_PRECISION_BYTES = 100_000
 

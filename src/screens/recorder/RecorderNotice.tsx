@@ -9,7 +9,7 @@ import type {
   StopReason,
 } from '@/features/recordings/recorder/Recorder'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { AnnouncedNotice } from '@/screens/library/editing/AnnouncedNotice'
+import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
 import { useCallPhase } from '@/screens/shared/useCallPhase'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { AnnouncedNotice } from '@/screens/library/editing/AnnouncedNotice'
+import { AnnouncedNotice } from './AnnouncedNotice'
 
 /** Render it while `hasSaveError` is set, outside the scrolling content. */
 export function SaveErrorNotice(): ReactElement {

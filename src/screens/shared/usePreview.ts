@@ -1,5 +1,7 @@
+import { useState } from 'react'
 import { useStore } from 'zustand'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { createTapGuard } from '@/utils/createTapGuard'
 import { useIsSourceActive } from './useIsSourceActive'
 
 interface PreviewControl {
@@ -16,9 +18,13 @@ export function usePreview(
   const { playback } = useRuntime()
   const canPreview = useStore(playback.store, (state) => state.canPreview)
   const isPlaying = useIsSourceActive(sourceId)
-  return {
-    canPreview,
-    isPlaying,
-    togglePreview: isPlaying ? playback.stopPreview : startPreview,
+  const [acceptTap] = useState(createTapGuard)
+
+  function togglePreview(): void {
+    if (!acceptTap(sourceId)) return
+    if (isPlaying) playback.stopPreview()
+    else startPreview()
   }
+
+  return { canPreview, isPlaying, togglePreview }
 }
