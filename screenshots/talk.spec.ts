@@ -89,6 +89,7 @@ for (const [name, options] of Object.entries(WARNINGS)) {
 
 test('line menu and spelling', async ({ page, openApp, captureScreenshot }) => {
   await speakLine(await openApp(OPTIONS), REFERENCE_LINE)
+  await getDraftInput(page).blur()
   await page.getByRole('button', { name: 'More actions' }).click()
   await captureScreenshot('talk-line-menu')
   await page.getByRole('button', { name: 'Spell a word' }).click()
@@ -139,7 +140,7 @@ const VIEWPORTS = {
 
 for (const [name, { top, ...viewport }] of Object.entries(VIEWPORTS)) {
   test.describe(name, () => {
-    test.use({ viewport, safeAreaInsets: { top } })
+    test.use({ safeAreaInsets: { top } })
 
     test('typing while a line plays', async ({
       page,
@@ -149,6 +150,8 @@ for (const [name, { top, ...viewport }] of Object.entries(VIEWPORTS)) {
       const app = await openApp(OPTIONS)
       await startConversation(app)
       await getDraftInput(page).fill('Can I pick it up to')
+      await page.getByRole('button', { name: 'Insert today' }).waitFor()
+      await page.setViewportSize(viewport)
       await captureScreenshot(`talk-${name}`)
       await app.evaluate(({ callAudio }) =>
         callAudio.setState({ route: 'earpiece', isInjectionAccepted: false })

@@ -1,6 +1,7 @@
 import { sizes, spacing, typography } from '@/components/theme/tokens'
 
 export const SECTION_GAP = spacing.xs
+export const COMPOSER_BUTTON_SIZE = 48
 
 /** The widths below are for a font scale of 1. */
 const MIN_QUICK_REPLY_ROW_WIDTH = 280
@@ -71,13 +72,13 @@ function getRequiredHeight(
       : 0,
     strip: sections.isSideBySide ? 0 : rowHeight,
     composer:
-      getTextHeight('speech') +
-      spacing.xxl +
+      Math.max(getTextHeight('speech'), COMPOSER_BUTTON_SIZE) +
+      spacing.md +
       (sections.hasSuggestions ? rowHeight : 0),
   }
   return Object.values(heights)
     .filter((height) => height > 0)
-    .reduce((total, height) => total + height + SECTION_GAP, 0)
+    .reduce((total, height) => total + SECTION_GAP + height)
 }
 
 /** Applies each reduction in turn until the sections fit. */

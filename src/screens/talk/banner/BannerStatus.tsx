@@ -1,14 +1,13 @@
 import type { ComponentProps, ReactElement } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
 import { IconCircle } from '@/components/IconCircle'
 import type { ColorName } from '@/components/theme/themes'
 import { iconSizes, spacing } from '@/components/theme/tokens'
-import { useFontScale } from '../useFontScale'
+import { useIsLargeFontScale } from '../useFontScale'
 
-/** Above this scale the title needs the width of the icon. */
-const MAX_ICON_FONT_SCALE = 1.3
+const MIN_WINDOW_WIDTH_FOR_ICON = 375
 
 interface BannerStatusProps {
   iconProps: ComponentProps<typeof IconCircle>
@@ -29,7 +28,8 @@ export function BannerStatus({
   captionColor = titleColor,
   hasCaption,
 }: BannerStatusProps): ReactElement {
-  const hasIcon = useFontScale() <= MAX_ICON_FONT_SCALE
+  const { width } = useWindowDimensions()
+  const hasIcon = !useIsLargeFontScale() && width >= MIN_WINDOW_WIDTH_FOR_ICON
 
   return (
     <View style={[styles.status, hasCaption && styles.captionedStatus]}>

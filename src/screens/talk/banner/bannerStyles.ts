@@ -12,6 +12,7 @@ export const useBannerStyles = createThemedStyles((colors) => ({
     borderRadius: radii.card,
   },
   compact: {
+    paddingVertical: COMPACT_INSET,
     paddingRight: COMPACT_INSET,
     borderRadius: radii.control + COMPACT_INSET,
   },

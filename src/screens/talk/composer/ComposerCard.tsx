@@ -7,10 +7,9 @@ import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { iconSizes, radii, spacing } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { StopButton } from '@/screens/shared/StopButton'
+import { COMPOSER_BUTTON_SIZE } from '../getTalkLayout'
 import { DraftInput } from './DraftInput'
 import { SuggestionBar } from './SuggestionBar'
-
-const BUTTON_SIZE = 48
 
 interface ComposerCardProps {
   hasSuggestions: boolean
@@ -33,12 +32,12 @@ export const ComposerCard = memo(function ComposerCard({
     >
       <View style={styles.inputRow}>
         <DraftInput maxLineCount={maxLineCount} />
-        <StopButton size={BUTTON_SIZE} />
+        <StopButton size={COMPOSER_BUTTON_SIZE} />
         <IconButton
           variant="primary"
           icon="send-horizontal"
           iconSize={iconSizes.lg}
-          size={BUTTON_SIZE}
+          size={COMPOSER_BUTTON_SIZE}
           label={t('talk.send')}
           onPress={composer.sendDraft}
           style={styles.sendButton}

@@ -11,9 +11,8 @@ import { useStore } from 'zustand'
 import { AppTextInput } from '@/components/AppTextInput'
 import { spacing, typography } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useFontScale } from '../useFontScale'
-
-const VERTICAL_PADDING = 11
+import { COMPOSER_BUTTON_SIZE } from '../getTalkLayout'
+import { useFontScale, useIsLargeFontScale } from '../useFontScale'
 
 interface DraftInputProps {
   maxLineCount: number
@@ -27,7 +26,9 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
     composer.store,
     (state) => state.requestedSelection
   )
+  const isLargeFontScale = useIsLargeFontScale()
   const lineHeight = typography.speech.lineHeight * useFontScale()
+  const paddingVertical = Math.max(0, COMPOSER_BUTTON_SIZE - lineHeight) / 2
   const inputRef = useRef<TextInput>(null)
   const changeMetadataRef = useRef({ eventCount: 0, timestampMs: 0 })
 
@@ -67,7 +68,9 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
     <AppTextInput
       ref={inputRef}
       aria-label={t('talk.placeholder')}
-      placeholder={t('talk.placeholder')}
+      placeholder={t(
+        isLargeFontScale ? 'talk.shortPlaceholder' : 'talk.placeholder'
+      )}
       variant="speech"
       value={text}
       selection={selection}
@@ -92,7 +95,10 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
       onBlur={() => composer.setFocused(false)}
       style={[
         styles.input,
-        { maxHeight: maxLineCount * lineHeight + 2 * VERTICAL_PADDING },
+        {
+          maxHeight: maxLineCount * lineHeight + 2 * paddingVertical,
+          paddingVertical,
+        },
       ]}
     />
   )
@@ -101,7 +107,6 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
 const styles = StyleSheet.create({
   input: {
     flex: 1,
-    paddingVertical: VERTICAL_PADDING,
     paddingLeft: spacing.sm + 1,
     paddingRight: 0,
   },

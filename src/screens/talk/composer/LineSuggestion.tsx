@@ -22,7 +22,9 @@ export function LineSuggestion({ line }: { line: string }): ReactElement {
     ({ text }) => line.lastIndexOf(' ', text.length - 1) + 1
   )
   const label =
-    wordIndex > MAX_TYPED_PREFIX_LENGTH ? `… ${line.slice(wordIndex)}` : line
+    wordIndex * fontScale > MAX_TYPED_PREFIX_LENGTH
+      ? `… ${line.slice(wordIndex)}`
+      : line
   const lineCount = Math.floor(
     getRowHeight(fontScale) / (typography.captionStrong.lineHeight * fontScale)
   )

@@ -6,53 +6,70 @@ import { useStore } from 'zustand'
 import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
+import { spacing } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { useFontScale } from '../useFontScale'
 
-/** At a font scale of 1. With less height, only the title shows. */
-const MIN_EMPTY_STATE_HEIGHT = 250
+const MIN_ILLUSTRATED_HEIGHT = 250
+const MIN_MESSAGE_HEIGHT = 130
 
 export function EmptyTranscript(): ReactElement {
-  const { t } = useTranslation()
-  const navigation = useNavigation()
-  const hasGreeting = useStore(
-    useRuntime().greetings.store,
-    (state) => state.greeting !== null
-  )
-  const minHeight = MIN_EMPTY_STATE_HEIGHT * useFontScale()
-  const [isCompact, setIsCompact] = useState(false)
+  const [height, setHeight] = useState(Infinity)
 
   return (
     <View
-      onLayout={({ nativeEvent }) =>
-        setIsCompact(nativeEvent.layout.height < minHeight)
-      }
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={styles.container}
     >
-      {isCompact ? (
-        <AppText color="textMuted" align="center">
-          {t('talk.empty.title')}
-        </AppText>
-      ) : (
-        <EmptyState
-          icon="message-square-text"
-          title={t('talk.empty.title')}
-          message={t('talk.empty.message')}
-        >
-          {!hasGreeting && (
-            <Button
-              size="compact"
-              variant="tinted"
-              label={t('talk.empty.action')}
-              onPress={() => navigation.navigate('Greetings')}
-            />
-          )}
-        </EmptyState>
-      )}
+      <Introduction height={height} />
     </View>
   )
 }
 
+function Introduction({ height }: { height: number }): ReactElement {
+  const { t } = useTranslation()
+  const navigation = useNavigation()
+  const fontScale = useFontScale()
+  const hasGreeting = useStore(
+    useRuntime().greetings.store,
+    (state) => state.greeting !== null
+  )
+  const title = t('talk.empty.title')
+  const message = t('talk.empty.message')
+  const action = !hasGreeting && (
+    <Button
+      size="compact"
+      variant="tinted"
+      label={t('talk.empty.action')}
+      onPress={() => navigation.navigate('Greetings')}
+      style={styles.action}
+    />
+  )
+
+  if (height >= MIN_ILLUSTRATED_HEIGHT) {
+    return (
+      <EmptyState icon="message-square-text" title={title} message={message}>
+        {action}
+      </EmptyState>
+    )
+  }
+  const hasMessage = height >= MIN_MESSAGE_HEIGHT * fontScale
+  return (
+    <>
+      <AppText color="textMuted" align="center">
+        {hasMessage ? message : title}
+      </AppText>
+      {hasMessage && action}
+    </>
+  )
+}
+
 const styles = StyleSheet.create({
-  container: { flex: 1, justifyContent: 'center', overflow: 'hidden' },
+  container: {
+    flex: 1,
+    justifyContent: 'center',
+    gap: spacing.md,
+    overflow: 'hidden',
+  },
+  action: { alignSelf: 'center' },
 })

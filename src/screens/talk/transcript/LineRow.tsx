@@ -7,6 +7,7 @@ import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { radii, sizes, spacing } from '@/components/theme/tokens'
 import type { Line } from '@/features/playback/Line'
 import { SECTION_GAP } from '../getTalkLayout'
+import { useIsLargeFontScale } from '../useFontScale'
 import { useSpeakLine } from '../useSpeakLine'
 import { getLineText } from './getLineText'
 import { LineCaption } from './LineCaption'
@@ -29,11 +30,15 @@ export const LineRow = memo(function LineRow({
   const { t } = useTranslation()
   const styles = useStyles()
   const speakLine = useSpeakLine()
+  const isStacked = useIsLargeFontScale()
   const text = getExcerpt(getLineText(line))
   const repeatLine = (): void => speakLine(line.content, REPEAT_SOURCE_ID)
 
   return (
-    <View testID="transcript-line" style={[styles.row, styles[line.status]]}>
+    <View
+      testID="transcript-line"
+      style={[styles.card, !isStacked && styles.row, styles[line.status]]}
+    >
       <Pressable
         // The buttons beside it serve a hardware keyboard.
         tabIndex={-1}
@@ -42,33 +47,44 @@ export const LineRow = memo(function LineRow({
         ]}
         onAccessibilityAction={repeatLine}
         onLongPress={repeatLine}
-        style={({ pressed }) => [styles.content, pressed && styles.pressed]}
+        style={({ pressed }) => [
+          styles.content,
+          !isStacked && styles.fill,
+          pressed && styles.pressed,
+        ]}
       >
         <LineText line={line} />
-        <LineCaption line={line} />
+        {!isStacked && <LineCaption line={line} />}
       </Pressable>
-      {line.status === 'failed' ? (
-        <Button
-          size="compact"
-          variant="raised"
-          label={t('common.retry')}
-          aria-label={t('talk.line.retry', { text })}
-          onPress={repeatLine}
-        />
-      ) : (
+      <View style={styles.controls}>
+        {isStacked && (
+          <View style={styles.fill}>
+            <LineCaption line={line} />
+          </View>
+        )}
+        {line.status === 'failed' ? (
+          <Button
+            size="compact"
+            variant="raised"
+            label={t('common.retry')}
+            aria-label={t('talk.line.retry', { text })}
+            onPress={repeatLine}
+          />
+        ) : (
+          <IconButton
+            icon="rotate-ccw"
+            iconSize={ICON_SIZE}
+            label={t('talk.line.repeat', { text })}
+            onPress={repeatLine}
+          />
+        )}
         <IconButton
-          icon="rotate-ccw"
+          icon="ellipsis"
           iconSize={ICON_SIZE}
-          label={t('talk.line.repeat', { text })}
-          onPress={repeatLine}
+          label={t('talk.line.more', { text })}
+          onPress={() => onOpenMenu(line)}
         />
-      )}
-      <IconButton
-        icon="ellipsis"
-        iconSize={ICON_SIZE}
-        label={t('talk.line.more', { text })}
-        onPress={() => onOpenMenu(line)}
-      />
+      </View>
     </View>
   )
 })
@@ -78,8 +94,11 @@ const useStyles = createThemedStyles((colors) => ({
     flexDirection: 'row',
     // The end of a tall line is the part that stays on screen.
     alignItems: 'flex-end',
+  },
+  card: {
     marginTop: SECTION_GAP,
     paddingVertical: spacing.sm - 1,
+    paddingLeft: sizes.cardPadding,
     paddingRight: spacing.xxs,
     borderWidth: 1,
     borderColor: colors.transparent,
@@ -90,10 +109,8 @@ const useStyles = createThemedStyles((colors) => ({
   spoken: { backgroundColor: colors.surface },
   stopped: { backgroundColor: colors.surface },
   failed: { backgroundColor: colors.dangerTint },
-  content: {
-    flex: 1,
-    paddingLeft: sizes.cardPadding,
-    paddingRight: spacing.xxs,
-  },
+  content: { paddingRight: spacing.xxs },
+  controls: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
   pressed: { opacity: 0.6 },
 }))
