@@ -5,7 +5,11 @@ import type { Services } from '@/services/Services'
 export interface RecordingsDependencies {
   services: Pick<
     Services,
-    'audioPlayer' | 'filePicker' | 'fileStorage' | 'microphoneRecorder'
+    | 'appLifecycle'
+    | 'audioPlayer'
+    | 'filePicker'
+    | 'fileStorage'
+    | 'microphoneRecorder'
   >
   library: Library
   premium: Premium

@@ -5,12 +5,17 @@ import { startTestRuntime } from '@dev/testing/startTestRuntime'
 
 const INPUT = { title: 'Good night', category: 'general', favourite: false }
 
-async function createTestDraft({ durationSec = 4, ...options } = {}) {
+async function createTestDraft({
+  durationSec = 4,
+  audioFormat = 'm4a',
+  ...options
+} = {}) {
   const { services } = await createSeededServices(options)
   const { library, recordings } = await startTestRuntime(services)
   const bytes = createAudioBytes({ durationSec })
-  services.fileStorage.writeFile('drafts/clip.m4a', bytes)
-  recordings.drafts.addClip({ path: 'drafts/clip.m4a', durationSec })
+  const path = `drafts/clip.${audioFormat}`
+  services.fileStorage.writeFile(path, bytes)
+  recordings.drafts.addClip({ path, durationSec })
   return {
     bytes,
     library,
@@ -28,6 +33,18 @@ it('turns a saved draft into a row and its file', async () => {
   expect(library.store.getState().recordings).toMatchObject([INPUT])
   expect([...fileStorage.files]).toEqual([['recordings/clip.m4a', bytes]])
   expect(drafts.store.getState().drafts).toEqual([])
+})
+
+it.each([
+  ['m4a', 'recorded'],
+  ['wav', 'recorded'],
+  ['mp3', 'imported'],
+])('saves a draft in %s format as %s', async (audioFormat, expectedSource) => {
+  const { drafts } = await createTestDraft({ audioFormat })
+
+  const { source } = await drafts.saveDraft('clip', INPUT)
+
+  expect(source).toBe(expectedSource)
 })
 
 describe.each([

@@ -17,10 +17,12 @@ export interface Drafts {
   store: StoreApi<DraftsState>
   findDraft: (draftId: string | undefined) => Draft | undefined
   addClip: (clip: AudioClip) => Draft
-  /** Returns the drafts that were not listed before. */
-  addFiles: (files: AudioFile[]) => Promise<Draft[]>
-  /** Completes interrupted recordings, then adds every file in `drafts`. */
-  recoverDrafts: () => Promise<Draft[]>
+  addFiles: (files: AudioFile[]) => Promise<void>
+  /**
+   * Completes interrupted recordings, then adds every file in `drafts`. Never
+   * rejects: audio that cannot be recovered now is kept for the next call.
+   */
+  recoverDrafts: () => Promise<void>
   /**
    * Rejects with a `LimitExceededError` when the plan does not allow the save.
    * After any rejection the draft is still listed, possibly at another path.
@@ -28,6 +30,13 @@ export interface Drafts {
   saveDraft: (draftId: string, input: RecordingInput) => Promise<Recording>
   discardDraft: (draftId: string) => Promise<void>
   start: () => Unsubscribe
+}
+
+/** The recorder writes m4a or wav; any other draft was left by an import. */
+function getDraftSource({ audioFormat }: Draft): Recording['source'] {
+  return audioFormat === 'm4a' || audioFormat === 'wav'
+    ? 'recorded'
+    : 'imported'
 }
 
 export function createDrafts(dependencies: RecordingsDependencies): Drafts {
@@ -61,17 +70,16 @@ export function createDrafts(dependencies: RecordingsDependencies): Drafts {
     }
   }
 
-  async function addFiles(files: AudioFile[]): Promise<Draft[]> {
-    const addedDrafts: Draft[] = []
+  async function addFiles(files: AudioFile[]): Promise<void> {
     for (const file of files) {
       const durationSec = await audioPlayer
         .getDurationSec(file.path)
         .catch(() => 0)
-      if (findDraft(file.id)) continue
-      addedDrafts.push(putDraft({ ...file, durationSec }))
+      // A listed duration of 0 is replaced: the decoder may have failed once.
+      if (findDraft(file.id)?.durationSec) continue
+      putDraft({ ...file, durationSec })
       removeSavedDrafts()
     }
-    return addedDrafts
   }
 
   return {
@@ -84,13 +92,12 @@ export function createDrafts(dependencies: RecordingsDependencies): Drafts {
     },
     addFiles: (files) => runExclusive(() => addFiles(files)),
     recoverDrafts: async () => {
-      // Audio that cannot be completed now is kept for the next attempt.
       await microphoneRecorder
         .recoverInterruptedRecordings()
         .catch(() => undefined)
-      return runExclusive(async () => {
-        const paths = await fileStorage.listFiles('drafts')
-        return addFiles(paths.flatMap((path) => parseAudioPath(path) ?? []))
+      await runExclusive(async () => {
+        const paths = await fileStorage.listFiles('drafts').catch(() => [])
+        await addFiles(paths.flatMap((path) => parseAudioPath(path) ?? []))
       })
     },
     saveDraft: (draftId, input) =>
@@ -100,8 +107,7 @@ export function createDrafts(dependencies: RecordingsDependencies): Drafts {
         const recording = await insertRecording(dependencies, {
           draft,
           input,
-          // The recorder writes only m4a; any other draft was left by an import.
-          source: draft.audioFormat === 'm4a' ? 'recorded' : 'imported',
+          source: getDraftSource(draft),
           onFileMoved: putDraft,
         })
         removeDraft(draftId)

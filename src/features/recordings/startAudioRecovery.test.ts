@@ -24,6 +24,7 @@ async function launchApp() {
   await jest.advanceTimersByTimeAsync(0)
   return {
     library,
+    recordings,
     rows: library.store.getState().recordings,
     drafts: recordings.drafts.store.getState().drafts,
   }
@@ -50,6 +51,18 @@ it('offers a draft that cannot be decoded', async () => {
   files.set('drafts/clip.m4a', new Uint8Array(10))
 
   expect((await launchApp()).drafts).toMatchObject([{ durationSec: 0 }])
+})
+
+it('reads the duration again after the decoder failed once', async () => {
+  files.set('drafts/clip.m4a', AUDIO_BYTES)
+  jest
+    .spyOn(services.audioPlayer, 'getDurationSec')
+    .mockRejectedValueOnce(new Error('Decoder unavailable'))
+  const { recordings } = await launchApp()
+
+  await recordings.drafts.recoverDrafts()
+
+  expect(recordings.drafts.findDraft('clip').durationSec).toBe(7)
 })
 
 it('offers drafts when interrupted recordings cannot be recovered', async () => {

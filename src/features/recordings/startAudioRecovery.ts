@@ -1,5 +1,5 @@
 import type { Library } from '@/features/library/createLibrary'
-import type { Unsubscribe } from '@/utils/subscriptions'
+import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions'
 import type { Drafts } from './createDrafts'
 import { reconcileAudioFiles } from './reconcileAudioFiles'
 import type { RecordingsDependencies } from './RecordingsDependencies'
@@ -21,7 +21,7 @@ export function startAudioRecovery(
   dependencies: RecordingsDependencies,
   drafts: Drafts
 ): Unsubscribe {
-  const { fileStorage } = dependencies.services
+  const { appLifecycle, fileStorage } = dependencies.services
   // Listed now, before an import or a download of this launch can add a file.
   const temporaryPaths = fileStorage.listFiles('temporary').catch(() => [])
 
@@ -30,11 +30,15 @@ export function startAudioRecovery(
     await Promise.all(paths.map((path) => fileStorage.deleteFile(path)))
   }
 
-  drafts.recoverDrafts().catch(() => undefined)
-  return subscribeToReady(dependencies.library, () => {
-    void Promise.allSettled([
-      deleteTemporaryFiles(),
-      reconcileAudioFiles(dependencies).then(drafts.addFiles),
-    ])
-  })
+  void drafts.recoverDrafts()
+  return combineSubscriptions(
+    // After a stop that failed on a full disk, the user leaves to free space.
+    appLifecycle.subscribeToForeground(() => void drafts.recoverDrafts()),
+    subscribeToReady(dependencies.library, () => {
+      void Promise.allSettled([
+        deleteTemporaryFiles(),
+        reconcileAudioFiles(dependencies).then(drafts.addFiles),
+      ])
+    })
+  )
 }

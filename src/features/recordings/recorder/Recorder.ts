@@ -31,12 +31,13 @@ export interface Recorder {
   meterStore: StoreApi<MeterState>
   /** The current draft is discarded only once a complete clip replaces it. */
   startRecording: () => Promise<void>
-  stopRecording: (reason: StopReason) => Promise<void>
+  /** Resolves to null when nothing was being recorded, or the stop failed. */
+  stopRecording: (reason: StopReason) => Promise<Draft | null>
   /** Tries again to obtain the clip after a failed stop. */
   retryStop: () => Promise<void>
   /** Deletes the recording in progress if there is one, or else the draft. */
   discardRecording: () => Promise<void>
-  /** Unsubscribing stops a recording in progress and keeps it as a draft. */
+  /** Unsubscribing keeps a recording in progress, or a failed stop, as a draft. */
   start: () => Unsubscribe
 }
 

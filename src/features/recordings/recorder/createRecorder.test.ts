@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla'
+import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
 import { createSeededServices } from '@dev/sample-data/createSeededServices'
 import { startTestRuntime } from '@dev/testing/startTestRuntime'
 import { createRecorder } from './createRecorder'
@@ -123,16 +124,59 @@ it('updates only the meter on a progress tick', async () => {
   expect(recorder.store.getState()).toBe(initialState)
 })
 
-it('recovers the clip on retry after the disk was full at stop', async () => {
-  const { recorder, disk } = await createTestRecorder()
-  await recordAudio(recorder, 5)
-  disk.setState({ isFull: true })
-  await recorder.stopRecording('user')
+describe('after a full disk failed the stop of a five-second clip', () => {
+  let context
 
-  disk.setState({ isFull: false })
-  await recorder.retryStop()
+  beforeEach(async () => {
+    context = await createTestRecorder()
+    await recordAudio(context.recorder, 5)
+    context.disk.setState({ isFull: true })
+    await context.recorder.stopRecording('user')
+  })
 
-  expect(recorder.store.getState().draft).toMatchObject({ durationSec: 5 })
+  async function freeSpaceInBackground() {
+    context.appLifecycle.enterBackground()
+    context.disk.setState({ isFull: false })
+    context.appLifecycle.enterForeground()
+    await jest.advanceTimersByTimeAsync(0)
+  }
+
+  it('recovers the clip on a retry', async () => {
+    context.disk.setState({ isFull: false })
+
+    await context.recorder.retryStop()
+
+    expect(context.recorder.store.getState().draft.durationSec).toBe(5)
+  })
+
+  it('still names the cause when a retry fails', async () => {
+    await context.recorder.retryStop()
+
+    expect(context.recorder.store.getState().failure.isStorageFull).toBe(true)
+  })
+
+  it('lists the clip when the Recorder closes without a retry', async () => {
+    context.disk.setState({ isFull: false })
+
+    context.closeRecorder()
+    await jest.advanceTimersByTimeAsync(0)
+
+    expect(context.getDraftDurations()).toEqual([5])
+  })
+
+  it('lists the clip on a return to the foreground', async () => {
+    await freeSpaceInBackground()
+
+    expect(context.getDraftDurations()).toEqual([5])
+  })
+
+  it('shows the clip on a retry after it has been listed', async () => {
+    await freeSpaceInBackground()
+
+    await context.recorder.retryStop()
+
+    expect(context.recorder.store.getState().draft.durationSec).toBe(5)
+  })
 })
 
 describe('recording again after a five-second clip', () => {
@@ -161,6 +205,20 @@ describe('recording again after a five-second clip', () => {
       await context.recorder.stopRecording('user')
 
       expect(context.getDraftDurations()).toEqual([5])
+    }
+  )
+
+  it.each(['stopRecording', 'discardRecording'])(
+    'deletes nothing when a failed %s recovers other audio',
+    async (operation) => {
+      await recordAudio(context.recorder, 2)
+      const bytes = createAudioBytes({ durationSec: 9 })
+      context.fileStorage.writeFile('drafts/other.m4a', bytes)
+      context.microphoneRecorder.failNextCall('stopRecording')
+
+      await context.recorder[operation]('user')
+
+      expect(context.getDraftDurations()).toEqual([9, 5])
     }
   )
 

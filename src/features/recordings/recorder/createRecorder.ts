@@ -13,6 +13,13 @@ import type {
   StopReason,
 } from './Recorder'
 
+function createFailure(
+  operation: RecorderFailure['operation'],
+  error: unknown
+): RecorderFailure {
+  return { operation, isStorageFull: error instanceof StorageFullError }
+}
+
 /** `draftId` opens an existing draft for review. */
 export function createRecorder(
   dependencies: RecorderDependencies,
@@ -29,14 +36,12 @@ export function createRecorder(
   }))
   const meter = createRecorderMeter()
   let pendingStopReason: StopReason | null = null
+  /** The drafts that existed when the latest capture started. */
+  let earlierDraftIds: string[] = []
 
-  function setFailure(
-    operation: RecorderFailure['operation'],
-    error: unknown
-  ): void {
-    const isStorageFull = error instanceof StorageFullError
+  function setFailure(failure: RecorderFailure): void {
     meter.resetMeter()
-    store.setState({ phase: 'idle', failure: { operation, isStorageFull } })
+    store.setState({ phase: 'idle', failure })
   }
 
   function handleProgress(progress: RecorderProgress): void {
@@ -60,59 +65,69 @@ export function createRecorder(
       return
     }
     dependencies.stopPlayback()
+    earlierDraftIds = drafts.store.getState().drafts.map(({ id }) => id)
     await microphoneRecorder.startRecording({
       onProgress: handleProgress,
       onInterruption: () => void stopRecording('interruption'),
     })
     meter.resetMeter()
-    if (pendingStopReason) return finishCapture(pendingStopReason)
+    if (pendingStopReason) {
+      await finishCapture(pendingStopReason)
+      return
+    }
     // An automatic screen lock would background the app and end the recording.
     wakeLock.setKeepScreenOn(true)
     store.setState({ phase: 'recording', isMicrophoneDenied })
   }
 
-  async function collectDraft(): Promise<Draft> {
-    try {
-      return drafts.addClip(await microphoneRecorder.stopRecording())
-    } catch (error) {
-      const [recoveredDraft] = await drafts.recoverDrafts()
-      if (!recoveredDraft) throw error
-      return recoveredDraft
-    }
+  function showDraft(draft: Draft, stopReason: StopReason): void {
+    meter.showOverview()
+    store.setState({ phase: 'idle', draft, stopReason, failure: null })
   }
 
-  async function finishCapture(stopReason: StopReason): Promise<void> {
+  /** The result may be incomplete, so it never replaces the previous draft. */
+  async function recoverCapture(failure: RecorderFailure): Promise<void> {
+    await drafts.recoverDrafts()
+    const recoveredDraft = drafts.store
+      .getState()
+      .drafts.find(({ id }) => !earlierDraftIds.includes(id))
+    if (recoveredDraft) showDraft(recoveredDraft, 'interruption')
+    else setFailure(failure)
+  }
+
+  async function finishCapture(stopReason: StopReason): Promise<Draft | null> {
     const previousDraft = store.getState().draft
-    store.setState({ phase: 'stopping', failure: null })
+    store.setState({ phase: 'stopping' })
     try {
-      const draft = await collectDraft()
-      meter.showOverview()
-      store.setState({ phase: 'idle', draft, stopReason })
+      const draft = drafts.addClip(await microphoneRecorder.stopRecording())
+      showDraft(draft, stopReason)
 
       // After a clip that is empty or cut short, the Library offers both.
       const isComplete = stopReason === 'user' || stopReason === 'limit'
       if (previousDraft && isComplete && draft.durationSec > 0) {
         await drafts.discardDraft(previousDraft.id).catch(() => undefined)
       }
+      return draft
     } catch (error) {
-      setFailure('stop', error)
+      await recoverCapture(createFailure('stop', error))
+      return null
     }
   }
 
-  async function stopRecording(reason: StopReason): Promise<void> {
+  async function stopRecording(reason: StopReason): Promise<Draft | null> {
     const { phase } = store.getState()
     if (phase === 'starting') pendingStopReason ??= reason
-    if (phase !== 'recording') return
+    if (phase !== 'recording') return null
     // Released synchronously, before joining a call can acquire it.
     wakeLock.setKeepScreenOn(false)
-    await finishCapture(reason)
+    return finishCapture(reason)
   }
 
   async function discardRecording(): Promise<void> {
-    const { phase, draft: previousDraft } = store.getState()
-    await stopRecording('interruption')
-    const { draft } = store.getState()
-    if (!draft || (phase !== 'idle' && draft === previousDraft)) return
+    const state = store.getState()
+    const draft =
+      state.phase === 'idle' ? state.draft : await stopRecording('interruption')
+    if (!draft) return
     await drafts.discardDraft(draft.id)
     meter.resetMeter()
     store.setState({ draft: null, stopReason: null })
@@ -140,13 +155,17 @@ export function createRecorder(
       if (store.getState().phase !== 'idle' || isInCall()) return
       pendingStopReason = null
       store.setState({ phase: 'starting', stopReason: null, failure: null })
-      await startCapture().catch((error) => setFailure('start', error))
+      await startCapture().catch((error) =>
+        setFailure(createFailure('start', error))
+      )
     },
     stopRecording,
     discardRecording,
     retryStop: async () => {
-      if (store.getState().failure?.operation !== 'stop') return
-      await finishCapture('interruption')
+      const { failure } = store.getState()
+      if (failure?.operation !== 'stop') return
+      store.setState({ phase: 'stopping', failure: null })
+      await recoverCapture(failure)
     },
     start: () => {
       void refreshPermission()
@@ -159,7 +178,7 @@ export function createRecorder(
         dependencies.subscribeToCallChanges(() => {
           if (isInCall()) void stopRecording('call')
         }),
-        () => void stopRecording('interruption')
+        () => void stopRecording('interruption').then(drafts.recoverDrafts)
       )
     },
   }
