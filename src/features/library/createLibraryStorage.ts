@@ -4,14 +4,14 @@ import { openMigratedDatabase } from '@/database/openMigratedDatabase'
 import type { Database, SqlStatement } from '@/services/database/Database'
 import type { Services } from '@/services/Services'
 import { createMutex } from '@/utils/createMutex'
-import { indexItems, type ItemIndex } from './indexItems'
+import { EMPTY_INDEX, updateIndex, type ItemIndex } from './itemIndex'
 import { getRecordingPath } from './itemProperties'
 import type { LibraryItem, Tombstone } from './LibraryItem'
 import {
   createDeleteStatements,
   createSaveStatements,
-  readAllItems,
   readFavourites,
+  readItemPages,
 } from './libraryRepository'
 
 export interface LibraryState extends ItemIndex {
@@ -49,13 +49,21 @@ export interface LibraryStorage {
 
 export type LibraryServices = Pick<Services, 'databaseProvider' | 'fileStorage'>
 
+async function readIndex(database: Database): Promise<ItemIndex> {
+  let index = EMPTY_INDEX
+  await readItemPages(database, (page) => {
+    index = updateIndex(index, page)
+  })
+  return index
+}
+
 export function createLibraryStorage({
   databaseProvider,
   fileStorage,
 }: LibraryServices): LibraryStorage {
   const store = createStore<LibraryState>(() => ({
     status: 'loading',
-    ...indexItems([]),
+    ...EMPTY_INDEX,
   }))
   const runExclusive = createMutex()
   let loadedDatabase: Database | null = null
@@ -69,11 +77,8 @@ export function createLibraryStorage({
         'library',
         LIBRARY_MIGRATIONS
       )
-      store.setState(indexItems(await readFavourites(database)))
-      store.setState({
-        ...indexItems(await readAllItems(database)),
-        status: 'ready',
-      })
+      store.setState(updateIndex(EMPTY_INDEX, await readFavourites(database)))
+      store.setState({ ...(await readIndex(database)), status: 'ready' })
       loadedDatabase = database
       return database
     } catch (error) {
@@ -91,21 +96,16 @@ export function createLibraryStorage({
       ...tombstones.flatMap(createDeleteStatements),
       ...statements,
     ])
-    const changedIds = new Set(
-      [...savedItems, ...tombstones].map(({ id }) => id)
-    )
-    if (changedIds.size === 0) return
+    if (savedItems.length === 0 && tombstones.length === 0) return
 
-    const { itemsById } = store.getState()
-    const unchangedItems = [...itemsById.values()].filter(
-      ({ id }) => !changedIds.has(id)
-    )
-    store.setState(indexItems([...savedItems, ...unchangedItems]))
+    const previousIndex = store.getState()
+    const deletedIds = tombstones.map(({ id }) => id)
+    store.setState(updateIndex(previousIndex, savedItems, deletedIds))
 
     // A file that cannot be removed now is removed at the next launch.
     await Promise.allSettled(
-      tombstones
-        .map(({ id }) => itemsById.get(id))
+      deletedIds
+        .map((id) => previousIndex.itemsById.get(id))
         .filter((item) => item?.type === 'recording')
         .map((recording) => fileStorage.deleteFile(getRecordingPath(recording)))
     )

@@ -71,8 +71,10 @@ export async function readFavourites(
   return itemsByType.flat()
 }
 
-export async function readAllItems(database: Database): Promise<LibraryItem[]> {
-  const items: LibraryItem[] = []
+export async function readItemPages(
+  database: Database,
+  onPage: (page: LibraryItem[]) => void
+): Promise<void> {
   for (const type of ITEM_TYPES) {
     let page: LibraryItem[] = []
     do {
@@ -82,10 +84,9 @@ export async function readAllItems(database: Database): Promise<LibraryItem[]> {
         `WHERE id > ? ORDER BY id LIMIT ${PAGE_SIZE}`,
         [page.at(-1)?.id ?? '']
       )
-      items.push(...page)
+      onPage(page)
     } while (page.length === PAGE_SIZE)
   }
-  return items
 }
 
 export function createSaveStatements(item: LibraryItem): SqlStatement[] {

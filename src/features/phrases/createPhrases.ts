@@ -7,6 +7,7 @@ import {
   getMaxPhraseLength,
   LimitExceededError,
 } from '@/features/premium/limits'
+import { findPhrase } from './findPhrase'
 import { phraseInputSchema, type PhraseInput } from './phraseInput'
 
 export interface Phrases {
@@ -29,10 +30,10 @@ export function createPhrases({
 }: PhrasesDependencies): Phrases {
   return {
     savePhrase: (input, phraseId) =>
-      library.saveItem(({ phrases }) => {
+      library.saveItem(({ itemsById, phrases }) => {
         const fields = phraseInputSchema.parse(input)
         const { isPremium } = premium.store.getState()
-        const savedPhrase = phrases.find(({ id }) => id === phraseId)
+        const savedPhrase = findPhrase(itemsById, phraseId)
         if (!savedPhrase && !canAddPhrase(isPremium, phrases.length)) {
           throw new LimitExceededError('phraseCount')
         }

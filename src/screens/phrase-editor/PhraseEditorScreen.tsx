@@ -6,6 +6,7 @@ import { FormScreen } from '@/components/FormScreen'
 import { RowGroup } from '@/components/RowGroup'
 import { useModal } from '@/components/useModal'
 import type { LibraryItem, Phrase } from '@/features/library/LibraryItem'
+import { findPhrase } from '@/features/phrases/findPhrase'
 import {
   phraseInputSchema,
   type PhraseInput,
@@ -43,10 +44,9 @@ export function PhraseEditorScreen({
 }: StackScreenProps<'PhraseEditor'>): ReactElement {
   const { phraseId, initialText = '' } = useInitialParams(route)
   const { library, phrases } = useRuntime()
-  const item = useStore(library.store, ({ itemsById }) =>
-    phraseId ? itemsById.get(phraseId) : undefined
+  const phrase = useStore(library.store, ({ itemsById }) =>
+    findPhrase(itemsById, phraseId)
   )
-  const phrase = item?.type === 'phrase' ? item : undefined
 
   const form = useForm({
     resolver: zodResolver(phraseInputSchema),
