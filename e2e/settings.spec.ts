@@ -22,6 +22,24 @@ test('restoring a purchase unlocks Auto-Join', async ({ page, openApp }) => {
   await expect(page.getByRole('switch', { name: 'Auto-Join' })).toBeChecked()
 })
 
+test('the backdrop of a dialog ignores a repeated tap', async ({
+  page,
+  openApp,
+}) => {
+  await openApp()
+  await openSettings(page)
+  await page.clock.setFixedTime('2030-01-01T12:00:00Z')
+  await clickButton(page, 'Restore purchases')
+  await page.getByRole('dialog').waitFor()
+
+  await page.mouse.click(10, 10)
+  await expect(page.getByRole('dialog')).toBeVisible()
+
+  await page.clock.setFixedTime('2030-01-01T12:00:01Z')
+  await page.mouse.click(10, 10)
+  await expect(page.getByRole('dialog')).toBeHidden()
+})
+
 test('a pronunciation changes the speech but not the transcript', async ({
   page,
   openApp,

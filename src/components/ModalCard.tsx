@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { Modal, ScrollView, StyleSheet, View } from 'react-native'
 import Animated, {
   useAnimatedStyle,
@@ -6,6 +6,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { REPEAT_INTERVAL_MS } from '@/utils/createTapGuard'
 import { AppText } from './AppText'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { ANIMATION_DURATION_MS, radii, sizes, spacing } from './theme/tokens'
@@ -77,6 +78,7 @@ function AnimatedCard({
   const styles = useStyles()
   const insets = useSafeAreaInsets()
   const progress = useSharedValue(0)
+  const [openedAtMs] = useState(Date.now)
 
   useEffect(() => {
     // Under Reduce Motion, `withTiming` sets the final value immediately.
@@ -93,6 +95,11 @@ function AnimatedCard({
     paddingHorizontal: Math.max(insets.left, insets.right, spacing.md),
   }
 
+  function handleBackdropPress(): void {
+    // A repeated tap on the control that opened the modal hits the backdrop.
+    if (Math.abs(Date.now() - openedAtMs) >= REPEAT_INTERVAL_MS) modal.close()
+  }
+
   return (
     <View
       onAccessibilityEscape={modal.close}
@@ -101,7 +108,7 @@ function AnimatedCard({
       <Animated.View
         // A Pressable would receive keyboard focus before the card does.
         onStartShouldSetResponder={() => true}
-        onResponderRelease={modal.close}
+        onResponderRelease={handleBackdropPress}
         style={[styles.backdrop, backdropStyle]}
       />
       <Animated.View style={[styles.card, styles[position], cardStyle]}>
