@@ -8,12 +8,13 @@ export function AnnouncedNotice(
   props: ComponentProps<typeof Notice>
 ): ReactElement {
   const { playback } = useRuntime()
-  const { message } = props
+  const { title, message } = props
+  const announcement = title ? `${title} ${message}` : message
 
   useEffect(() => {
     if (playback.store.getState().isPlaying) return
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [message, playback])
+    AccessibilityInfo.announceForAccessibility(announcement)
+  }, [announcement, playback])
 
   return <Notice {...props} />
 }
