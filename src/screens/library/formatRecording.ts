@@ -17,7 +17,7 @@ export function formatRecordingDetails(
 ): string {
   return i18n.t(`library.row.${source}`, {
     duration: formatClipDuration(durationSec),
-    date: format(createdAt, isThisYear(createdAt) ? 'd MMM' : 'MMM yyyy', {
+    date: format(createdAt, isThisYear(createdAt) ? 'd MMM' : 'd MMM yyyy', {
       locale: getDateLocale(i18n.language),
     }),
   })
