@@ -1,5 +1,6 @@
-import { useCallback, useRef, useState } from 'react'
+import { use, useCallback, useEffect, useRef, useState } from 'react'
 import { KeyboardController } from 'react-native-keyboard-controller'
+import { ModalDismissalContext } from './ModalDismissalContext'
 
 /** Android emits no dismissal event, so the callback also runs on a timeout. */
 const DISMISSAL_TIMEOUT_MS = 150
@@ -39,6 +40,10 @@ export function useModal<Value = void>(): ModalController<Value> {
     setState({ isOpen: true, value })
   }, [])
 
+  const hideModal = useCallback(() => {
+    setState((current) => ({ ...current, isOpen: false }))
+  }, [])
+
   const handleDismiss = useCallback(() => {
     clearTimeout(timeoutRef.current)
     const callback = pendingCallbackRef.current
@@ -50,9 +55,9 @@ export function useModal<Value = void>(): ModalController<Value> {
     (callback: () => void) => {
       pendingCallbackRef.current = callback
       timeoutRef.current = setTimeout(handleDismiss, DISMISSAL_TIMEOUT_MS)
-      setState((current) => ({ ...current, isOpen: false }))
+      hideModal()
     },
-    [handleDismiss]
+    [handleDismiss, hideModal]
   )
 
   const close = useCallback(() => {
@@ -62,6 +67,13 @@ export function useModal<Value = void>(): ModalController<Value> {
       }
     })
   }, [closeAndRun])
+
+  // Not `close`, which could focus a field on a screen that is no longer shown.
+  const dismissals = use(ModalDismissalContext)
+  useEffect(
+    () => (state.isOpen ? dismissals?.subscribe(hideModal) : undefined),
+    [dismissals, hideModal, state.isOpen]
+  )
 
   return { ...state, open, close, closeAndRun, handleDismiss }
 }

@@ -28,6 +28,7 @@ import { TypingScreen } from '@/screens/typing/TypingScreen'
 import { VoicePickerScreen } from '@/screens/voices/VoicePickerScreen'
 import { getScreenTitle } from './getScreenTitle'
 import { HeaderCloseButton } from './HeaderCloseButton'
+import { PendingGreetingOverlay } from './PendingGreetingOverlay'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 
@@ -62,6 +63,12 @@ export function RootNavigator(): ReactElement {
         headerTintColor: colors.text,
         title: getScreenTitle(route, t),
       })}
+      screenLayout={({ children, options }) => (
+        <>
+          {children}
+          {options.headerShown !== false && <PendingGreetingOverlay />}
+        </>
+      )}
     >
       <Stack.Group screenOptions={{ headerShown: false }}>
         {isOnboardingDone ? (

@@ -70,18 +70,27 @@ it('closes every pushed screen', async () => {
   ).toBeNull()
 })
 
-it('closes a History dialog that would cover Talk', async () => {
+it('closes a dialog that is open on another tab', async () => {
   const { services } = await renderTab('History', {
     ...AUTOMATIC_OPTIONS,
     history: [{ lines: ['Hi'] }],
   })
   await pressButton('Delete all')
+  const dialogTitle = screen.getByText('Delete all History?')
 
   await connectCall(services)
 
-  expect(
-    screen.queryByText('Delete all History?', { includeHiddenElements: true })
-  ).toBeNull()
+  expect(dialogTitle).not.toBeOnTheScreen()
+})
+
+it('closes a dialog that belongs to no screen', async () => {
+  const { services } = await renderTab('Settings', AUTOMATIC_OPTIONS)
+  await pressButton('Restore purchases')
+  const dialogButton = screen.getByRole('button', { name: 'OK' })
+
+  await connectCall(services)
+
+  expect(dialogButton).not.toBeOnTheScreen()
 })
 
 it('greets without leaving an editor that has unsaved work', async () => {
@@ -95,6 +104,18 @@ it('greets without leaving an editor that has unsaved work', async () => {
   expect(services.speechSynthesizer.spokenTexts).toEqual(['Hello'])
   expect(screen.getByDisplayValue('Unsaved')).toBeOnTheScreen()
   expect(screen.queryByText('Discard your changes?')).toBeNull()
+})
+
+it('offers to cancel the Greeting over an editor that has unsaved work', async () => {
+  const { services } = await renderTab('Library', AUTOMATIC_OPTIONS)
+  await pressButton('New phrase')
+  await fillField('What to say', 'Unsaved')
+  await connectCall(services)
+
+  await pressButton('Cancel')
+  await advanceTime(5000)
+
+  expect(services.speechSynthesizer.spokenTexts).toEqual([])
 })
 
 it('does not navigate for a free user', async () => {

@@ -1,22 +1,25 @@
 import { StackActions, useNavigation } from '@react-navigation/native'
-import { useEffect } from 'react'
+import { use, useEffect } from 'react'
+import { ModalDismissalContext } from '@/components/ModalDismissalContext'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { useUnsavedWork } from './UnsavedWorkContext'
 
-/** After Auto-Join, closes pushed screens and shows Talk, unless work is unsaved. */
+/** After Auto-Join, closes whatever covers Talk, unless work is unsaved. */
 export function useAutoJoinNavigation(): void {
   const navigation = useNavigation()
   const { calls } = useRuntime()
   const unsavedRouteKeys = useUnsavedWork()
+  const modalDismissals = use(ModalDismissalContext)
 
   useEffect(
     () =>
       calls.subscribeToSessions((event) => {
         const isAutoJoin = event.type === 'joined' && event.joinMode === 'auto'
         if (isAutoJoin && unsavedRouteKeys.size === 0) {
+          modalDismissals?.emit()
           navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Talk' }))
         }
       }),
-    [calls, navigation, unsavedRouteKeys]
+    [calls, modalDismissals, navigation, unsavedRouteKeys]
   )
 }

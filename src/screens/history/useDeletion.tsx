@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useModal, type ModalController } from '@/components/useModal'
 import {
@@ -20,17 +19,9 @@ export interface Deletion {
 
 export function useDeletion(onDeleted?: () => void): Deletion {
   const { t } = useTranslation()
-  const navigation = useNavigation()
   const { history } = useRuntime()
   const dialog = useModal<DeletionTarget>()
   const [failure, setFailure] = useState<HistoryFailure | null>(null)
-  const { isOpen, close } = dialog
-
-  // When Auto-Join leaves the screen, its dialog must not cover Talk.
-  useEffect(
-    () => (isOpen ? navigation.addListener('blur', close) : undefined),
-    [close, isOpen, navigation]
-  )
 
   function confirmDeletion(): void {
     const target = dialog.value
