@@ -13,11 +13,12 @@ import {
 } from './storage/androidSqlite'
 import { createFakeDisk, type FakeDisk } from './storage/createFakeDisk'
 
-type DatabaseOperation = 'openDatabase' | keyof Database
+type DatabaseOperation = 'openDatabase' | 'deleteDatabase' | keyof Database
 
 /** A real SQLite file in memory. It outlives the app that opened it. */
 export interface FakeDatabaseFile extends FaultControls<DatabaseOperation> {
   openDatabase: () => Promise<Database>
+  deleteDatabase: () => Promise<void>
   getFileBytes: () => Uint8Array
   /** Replaces the file. A connection that is already open keeps the old one. */
   setFileBytes: (bytes: Uint8Array) => void
@@ -109,6 +110,14 @@ function createFakeDatabaseFile(
         openConnection ??= new sqlJs.Database(initialBytes)
         return createDatabase(openConnection)
       }),
+    deleteDatabase: () =>
+      runOperation('deleteDatabase', async () => {
+        await deferCall()
+        openConnection?.close()
+        openConnection = null
+        initialBytes = new Uint8Array()
+        changes.emit()
+      }),
     getFileBytes: () => openConnection?.export() ?? initialBytes,
     setFileBytes: (bytes) => {
       initialBytes = bytes
@@ -126,5 +135,9 @@ export function createFakeDatabaseProvider(
     library: createFakeDatabaseFile(disk, deferCall),
     history: createFakeDatabaseFile(disk, deferCall),
   }
-  return { ...files, openDatabase: (name) => files[name].openDatabase() }
+  return {
+    ...files,
+    openDatabase: (name) => files[name].openDatabase(),
+    deleteHistoryDatabase: files.history.deleteDatabase,
+  }
 }

@@ -42,7 +42,7 @@ export interface History extends Pick<
     cursor?: SessionCursor
   ) => Promise<SessionSummary[]>
   readSession: (sessionId: string) => Promise<HistorySession | null>
-  /** The text of the latest `maxCount` lines, oldest first. Omits recordings. */
+  /** The text of the latest `maxCount` typed lines, oldest first. */
   readRecentTexts: (maxCount: number) => Promise<string[]>
   dismissWriteFailure: () => void
   /** Called after the change is committed. */
@@ -74,6 +74,10 @@ export function createHistory(dependencies: HistoryDependencies): History {
       : Promise.resolve(emptyResult)
   }
 
+  function dismissWriteFailure(): void {
+    store.setState({ writeFailure: null })
+  }
+
   return {
     store,
     hasSessions: () =>
@@ -87,8 +91,9 @@ export function createHistory(dependencies: HistoryDependencies): History {
     readRecentTexts: (maxCount) =>
       readIfPremium((database) => readRecentTexts(database, maxCount), []),
     deleteSession: writer.deleteSession,
-    deleteAllSessions: writer.deleteAllSessions,
-    dismissWriteFailure: () => store.setState({ writeFailure: null }),
+    deleteAllSessions: () =>
+      writer.deleteAllSessions().then(dismissWriteFailure),
+    dismissWriteFailure,
     subscribeToChanges: changes.subscribe,
     start: () => startSessionCapture(dependencies, writer),
   }

@@ -8,6 +8,8 @@ export interface HistoryConnection {
   runOperation: <Result>(
     operation: (database: Database) => Promise<Result>
   ) => Promise<Result>
+  /** Waits for earlier operations. The next operation creates an empty database. */
+  deleteDatabase: () => Promise<void>
 }
 
 /** Opens the database at the first operation, and again after a failed open. */
@@ -26,6 +28,12 @@ export function createHistoryConnection(
           HISTORY_MIGRATIONS
         )
         return operation(database)
+      }),
+    deleteDatabase: () =>
+      runExclusive(() => {
+        // A failed deletion also closes the connection.
+        database = undefined
+        return provider.deleteHistoryDatabase()
       }),
   }
 }

@@ -46,9 +46,67 @@ it('removes deleted text that secure_delete did not overwrite', async () => {
   await database.executeQuery({ sql: 'PRAGMA secure_delete = OFF' })
 
   await runtime.history.deleteSession(session.id)
+  await jest.advanceTimersByTimeAsync(0)
 
   expect(isTextInFile(runtime, 'Call 1,')).toBe(false)
   expect(isTextInFile(runtime, 'Call 2,')).toBe(true)
+})
+
+it('removes the text of a session without waiting for VACUUM', async () => {
+  const runtime = await startPremiumRuntime({
+    history: [{ lines: ['walnut'] }],
+  })
+  const [session] = await readSessions(runtime)
+  runtime.services.databaseProvider.history.suspendCalls('executeQuery')
+
+  await runtime.history.deleteSession(session.id)
+
+  expect(isTextInFile(runtime, 'walnut')).toBe(false)
+})
+
+it('deletes all sessions when the disk is full', async () => {
+  const runtime = await startPremiumRuntime({
+    history: [{ lines: ['walnut'] }],
+    disk: { isFull: true },
+  })
+
+  await runtime.history.deleteAllSessions()
+
+  expect(isTextInFile(runtime, 'walnut')).toBe(false)
+})
+
+describe('deleteAllSessions with a corrupt file', () => {
+  async function deleteCorruptFile() {
+    const runtime = await startJoinedCall({
+      history: [{ lines: ['walnut'] }],
+      beforeMount: ({ databaseProvider: { history } }) =>
+        history.setFileBytes(history.getFileBytes().fill(7, 0, 100)),
+    })
+    await runtime.history.deleteAllSessions()
+    return runtime
+  }
+
+  it('removes the text', async () => {
+    const runtime = await deleteCorruptFile()
+
+    expect(isTextInFile(runtime, 'walnut')).toBe(false)
+  })
+
+  it('clears writeFailure', async () => {
+    const { history } = await deleteCorruptFile()
+
+    expect(history.store.getState().writeFailure).toBeNull()
+  })
+
+  it('resumes storing at the next call', async () => {
+    const runtime = await deleteCorruptFile()
+
+    await speakText(runtime, 'Current')
+    runtime.services.callObserver.connectCall()
+    await speakText(runtime, 'Next')
+
+    expect(await readStoredTexts(runtime)).toEqual(['Next'])
+  })
 })
 
 describe.each(DELETIONS)('%s during a call', (_name, runDeletion) => {
@@ -61,14 +119,16 @@ describe.each(DELETIONS)('%s during a call', (_name, runDeletion) => {
     expect(isTextInFile(runtime, 'walnut')).toBe(false)
   })
 
-  it('removes the text from the file when VACUUM fails', async () => {
+  it('does not store a line that starts while it runs', async () => {
     const runtime = await startJoinedCall()
-    await speakText(runtime, 'My password is walnut.')
-    runtime.services.databaseProvider.history.failAllCalls('executeQuery')
+    runtime.services.databaseProvider.history.suspendCalls()
 
-    await runDeletion(runtime)
+    const deletion = runDeletion(runtime)
+    await speakText(runtime, 'Late')
+    runtime.services.databaseProvider.history.clearFaults()
+    await deletion
 
-    expect(isTextInFile(runtime, 'walnut')).toBe(false)
+    expect(await readStoredTexts(runtime)).toEqual([])
   })
 
   it('includes a line whose write is still queued', async () => {
@@ -122,7 +182,7 @@ describe.each(DELETIONS)('%s during a call', (_name, runDeletion) => {
   it('keeps storing the call when it fails', async () => {
     const runtime = await startJoinedCall()
     await speakText(runtime, 'One')
-    runtime.services.databaseProvider.history.failNextCall('executeBatch')
+    runtime.services.databaseProvider.history.failNextCall()
 
     await expect(runDeletion(runtime)).rejects.toThrow('Injected failure')
     await speakText(runtime, 'Two')

@@ -7,7 +7,6 @@ import {
   createEndStatement,
   createLineStatements,
   createSessionStatement,
-  DELETE_ALL_STATEMENTS,
 } from './historyStatements'
 import { purgeDeletedText } from './purgeDeletedText'
 
@@ -21,6 +20,7 @@ export interface HistoryWriter {
   writeEnd: (session: CallSession, endedAt: string) => void
   /** A deleted session ignores later writes, so the rest of its call is not stored. */
   deleteSession: (sessionId: string) => Promise<void>
+  /** Removes the file, so it also works when that is corrupt or the disk is full. */
   deleteAllSessions: () => Promise<void>
   /** Lets the deleted sessions be written again, from their next line. */
   clearDeletedIds: () => void
@@ -32,7 +32,7 @@ interface WriterListener {
 }
 
 export function createHistoryWriter(
-  { runOperation }: HistoryConnection,
+  { runOperation, deleteDatabase }: HistoryConnection,
   { onChange, onWriteError }: WriterListener
 ): HistoryWriter {
   const writtenIds = new Set<string>()
@@ -43,9 +43,9 @@ export function createHistoryWriter(
     change: HistoryChange,
     statements: SqlStatement[]
   ): void {
+    writtenIds.add(session.id)
     runOperation(async (database) => {
       if (deletedIds.has(session.id)) return
-      writtenIds.add(session.id)
       // Every write includes the session, in case an earlier write failed.
       await database.executeBatch([
         createSessionStatement(session),
@@ -55,17 +55,25 @@ export function createHistoryWriter(
     }).catch(onWriteError)
   }
 
-  async function deleteSessions(
-    statements: SqlStatement[],
-    sessionIds: Iterable<string>
-  ): Promise<void> {
+  function markDeleted(sessionIds: string[]): void {
+    for (const sessionId of sessionIds) deletedIds.add(sessionId)
+    onChange('sessionsDeleted')
+  }
+
+  async function deleteSession(sessionId: string): Promise<void> {
     await runOperation(async (database) => {
-      await database.executeBatch(statements)
-      for (const sessionId of sessionIds) deletedIds.add(sessionId)
-      onChange('sessionsDeleted')
+      await database.executeBatch(createDeleteStatements(sessionId))
+      markDeleted([sessionId])
     })
-    // A separate operation, so that the listeners' reads do not wait for it.
-    await runOperation(purgeDeletedText)
+    // The purge rewrites the whole file, so neither the caller nor the reads
+    // that the listeners have just requested wait for it.
+    runOperation(purgeDeletedText).catch(() => undefined)
+  }
+
+  async function deleteAllSessions(): Promise<void> {
+    const sessionIds = [...writtenIds]
+    await deleteDatabase()
+    markDeleted(sessionIds)
   }
 
   return {
@@ -80,9 +88,8 @@ export function createHistoryWriter(
       enqueueWrite(session, 'sessionEnded', [
         createEndStatement(session.id, endedAt),
       ]),
-    deleteSession: (sessionId) =>
-      deleteSessions(createDeleteStatements(sessionId), [sessionId]),
-    deleteAllSessions: () => deleteSessions(DELETE_ALL_STATEMENTS, writtenIds),
+    deleteSession,
+    deleteAllSessions,
     clearDeletedIds: () => deletedIds.clear(),
   }
 }

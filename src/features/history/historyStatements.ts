@@ -58,8 +58,3 @@ export function createDeleteStatements(sessionId: string): SqlStatement[] {
     'DELETE FROM call_session WHERE id = ?',
   ].map((sql) => ({ sql, parameters: [sessionId] }))
 }
-
-export const DELETE_ALL_STATEMENTS: SqlStatement[] = [
-  { sql: 'DELETE FROM spoken_line' },
-  { sql: 'DELETE FROM call_session' },
-]

@@ -3,10 +3,12 @@ import type { Database } from '@/services/database/Database'
 const PURGE_STATEMENTS = [
   // A rollback journal in PERSIST mode otherwise keeps old pages after a commit.
   'PRAGMA journal_size_limit = 0',
+  // With a write-ahead log, the file keeps its old pages until a checkpoint.
+  // This one is quick, and precedes VACUUM in case the process is killed.
+  'PRAGMA wal_checkpoint(TRUNCATE)',
   // secure_delete zeroes a deleted row, but not the copy that SQLite can leave
   // in the unused part of a page when it moves the row to rebalance a table.
   'VACUUM',
-  // Android can use a write-ahead log, which keeps old pages until truncated.
   'PRAGMA wal_checkpoint(TRUNCATE)',
 ]
 

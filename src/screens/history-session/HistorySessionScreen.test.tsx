@@ -90,6 +90,15 @@ it('returns to the list after deleting the session', async () => {
   expect(screen.getByText('Calls you join will appear here')).toBeOnTheScreen()
 })
 
+it('says that a full phone kept the session from being deleted', async () => {
+  await renderSession(['One'], { disk: { isFull: true } })
+
+  await pressButton('Delete call')
+  await pressButton('Delete')
+
+  expect(screen.getByText(/too full .* nothing was deleted/)).toBeOnTheScreen()
+})
+
 it('hides the lines when Premium is lost', async () => {
   const { services } = await renderSession(['One'])
 

@@ -38,7 +38,10 @@ export function UnlockedHistory(): ReactElement {
   }
 
   return (
-    <HistoryLayout deletion={deletion} canDeleteAll={Boolean(sessions?.length)}>
+    <HistoryLayout
+      deletion={deletion}
+      canDeleteAll={readFailure !== null || Boolean(sessions?.length)}
+    >
       {renderContent()}
     </HistoryLayout>
   )

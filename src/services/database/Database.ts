@@ -23,4 +23,9 @@ export interface Database {
 export interface DatabaseProvider {
   /** May be called again after a failure. Never resets an unreadable file. */
   openDatabase: (name: DatabaseName) => Promise<Database>
+  /**
+   * Removes the file, even when it is corrupt or the disk is full, and closes
+   * its connection. No statement may be pending. The library has no equivalent.
+   */
+  deleteHistoryDatabase: () => Promise<void>
 }

@@ -18,6 +18,8 @@ function createNativePlugin(platform, connection) {
   }
   return {
     open: jest.fn((_options, onSuccess) => setImmediate(onSuccess)),
+    close: jest.fn((_options, onSuccess) => setImmediate(onSuccess)),
+    delete: jest.fn((_options, onSuccess) => setImmediate(onSuccess)),
     backgroundExecuteSqlBatch: ({ executes }, onSuccess) => {
       const results = []
       for (const statement of executes) {
@@ -27,6 +29,10 @@ function createNativePlugin(platform, connection) {
       setImmediate(() => onSuccess(results))
     },
   }
+}
+
+function failNativeCall(_options, _onSuccess, onError) {
+  setImmediate(onError)
 }
 
 function createInsert(id, text) {
@@ -140,9 +146,7 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   })
 
   it('opens on a retry after a failure', async () => {
-    nativePlugin.open.mockImplementationOnce((_options, _onSuccess, onError) =>
-      setImmediate(onError)
-    )
+    nativePlugin.open.mockImplementationOnce(failNativeCall)
     await expect(provider.openDatabase('library')).rejects.toThrow(
       'Could not open'
     )
@@ -158,5 +162,49 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
     const opening = provider.openDatabase('library')
     jest.advanceTimersByTime(10_000)
     await expect(opening).rejects.toThrow('exceeded 10000 ms')
+  })
+
+  describe('deleteHistoryDatabase', () => {
+    it('deletes only the history file', async () => {
+      await provider.deleteHistoryDatabase()
+
+      expect(nativePlugin.delete.mock.calls.map(([file]) => file)).toEqual([
+        { path: 'history.db', dblocation: 'nosync' },
+      ])
+    })
+
+    it('closes the connection before deleting', async () => {
+      await provider.openDatabase('history')
+
+      await provider.deleteHistoryDatabase()
+
+      expect(nativePlugin.close.mock.invocationCallOrder[0]).toBeLessThan(
+        nativePlugin.delete.mock.invocationCallOrder[0]
+      )
+    })
+
+    it('opens an empty file afterwards, which removes the write-ahead log', async () => {
+      await provider.deleteHistoryDatabase()
+
+      expect(nativePlugin.open.mock.invocationCallOrder.at(-1)).toBeGreaterThan(
+        nativePlugin.delete.mock.invocationCallOrder[0]
+      )
+    })
+
+    it('deletes a file that does not open', async () => {
+      nativePlugin.open.mockImplementationOnce(failNativeCall)
+
+      await provider.deleteHistoryDatabase()
+
+      expect(nativePlugin.delete).toHaveBeenCalledTimes(1)
+    })
+
+    it('rejects when the file is not deleted', async () => {
+      nativePlugin.delete.mockImplementationOnce(failNativeCall)
+
+      await expect(provider.deleteHistoryDatabase()).rejects.toThrow(
+        'Deleting database=history failed'
+      )
+    })
   })
 })

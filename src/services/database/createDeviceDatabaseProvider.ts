@@ -1,6 +1,6 @@
 import sqlite, {
   type SqliteConnection,
-  type SqliteLocation,
+  type SqliteFile,
 } from 'react-native-sqlite-storage'
 import type {
   Database,
@@ -12,9 +12,9 @@ import { toDatabaseError } from './toDatabaseError'
 
 const OPEN_TIMEOUT_MS = 10_000
 
-const LOCATIONS: Record<DatabaseName, SqliteLocation> = {
-  library: 'Library',
-  history: 'default',
+const FILES: Record<DatabaseName, SqliteFile> = {
+  library: { name: 'library.db', location: 'Library' },
+  history: { name: 'history.db', location: 'default' },
 }
 
 /**
@@ -28,6 +28,13 @@ export function createDeviceDatabaseProvider(): DatabaseProvider {
       await database.executeQuery({ sql: 'PRAGMA foreign_keys = ON' })
       return database
     },
+    deleteHistoryDatabase: async () => {
+      // On iOS, deleteDatabase neither closes the connection nor removes the
+      // write-ahead log. SQLite removes that log when it opens an empty file.
+      await openAndCloseConnection('history')
+      await deleteHistoryFile()
+      await openAndCloseConnection('history')
+    },
   }
 }
 
@@ -40,12 +47,25 @@ function openConnection(name: DatabaseName): Promise<SqliteConnection> {
         new Error(`Opening database=${name} exceeded ${OPEN_TIMEOUT_MS} ms`)
       )
     }, OPEN_TIMEOUT_MS)
-    sqlite.openDatabase(
-      { name: `${name}.db`, location: LOCATIONS[name] },
-      resolve,
-      (error) => reject(toDatabaseError(name, error))
+    sqlite.openDatabase(FILES[name], resolve, (error) =>
+      reject(toDatabaseError(name, error))
     )
   }).finally(() => clearTimeout(timer))
+}
+
+/** Closes the existing connection, if any. Ignores a file that does not open. */
+async function openAndCloseConnection(name: DatabaseName): Promise<void> {
+  const connection = await openConnection(name).catch(() => null)
+  if (!connection) return
+  await new Promise<void>((resolve) => connection.close(resolve, resolve))
+}
+
+function deleteHistoryFile(): Promise<void> {
+  return new Promise((resolve, reject) => {
+    sqlite.deleteDatabase(FILES.history, resolve, () =>
+      reject(new Error('Deleting database=history failed'))
+    )
+  })
 }
 
 function wrapConnection(

@@ -19,16 +19,27 @@ declare module 'react-native-sqlite-storage' {
       onSuccess: () => void,
       onError: (error: SqliteError) => void
     ): void
+    close(onSuccess: () => void, onError: () => void): void
   }
 
   /** On iOS, `default` is excluded from backups. Android ignores it. */
-  export type SqliteLocation = 'default' | 'Library'
+  type SqliteLocation = 'default' | 'Library'
+
+  export interface SqliteFile {
+    name: string
+    location: SqliteLocation
+  }
 
   const sqlite: {
     openDatabase(
-      options: { name: string; location: SqliteLocation },
+      file: SqliteFile,
       onSuccess: (connection: SqliteConnection) => void,
       onError: (error: SqliteError) => void
+    ): void
+    deleteDatabase(
+      file: SqliteFile,
+      onSuccess: () => void,
+      onError: () => void
     ): void
   }
   export default sqlite

@@ -56,6 +56,7 @@ function instrumentServices(
     httpTransport: instrumentService(services.httpTransport, waitForStep),
     keyValueStorage: instrumentService(services.keyValueStorage, waitForStep),
     databaseProvider: {
+      ...services.databaseProvider,
       openDatabase: async (name) =>
         instrumentService(
           await services.databaseProvider.openDatabase(name),
