@@ -12,18 +12,16 @@ import {
 } from './CallState'
 import { applyJoin, applyLeave, applyObservedCalls } from './callTransitions'
 
-export interface SessionJoinedEvent {
+interface SessionJoinedEvent {
   type: 'joined'
   session: CallSession
   /** How this join happened; `session.joinMode` describes the first one. */
   joinMode: JoinMode
   /** True when an ended session is reopened, with its id, for the same call. */
   isRejoin: boolean
-  /** When the call connected, or the Join time when no call is detected. */
-  connectedAt: string
 }
 
-export interface SessionEndedEvent {
+interface SessionEndedEvent {
   type: 'ended'
   session: CallSession
   endedAt: string
@@ -31,12 +29,15 @@ export interface SessionEndedEvent {
 
 export type SessionEvent = SessionJoinedEvent | SessionEndedEvent
 
-/** The call state machine. Events are emitted after the store has changed. */
+/**
+ * The call state machine. Events are emitted after the store has changed.
+ * `endedAt` backdates the end of a session, and defaults to the current time.
+ */
 export interface CallSessions {
   store: StoreApi<CallState>
-  setObservedCalls: (calls: readonly ObservedCall[]) => void
+  setObservedCalls: (calls: readonly ObservedCall[], endedAt?: string) => void
   openSession: (joinMode: JoinMode) => void
-  closeSession: () => void
+  closeSession: (endedAt?: string) => void
   subscribeToSessions: (listener: (event: SessionEvent) => void) => Unsubscribe
 }
 
@@ -44,7 +45,7 @@ export function createCallSessions(crashReporter: CrashReporter): CallSessions {
   const store = createStore<CallState>(() => INITIAL_CALL_STATE)
   const events = createEmitter<SessionEvent>()
 
-  function setState(state: CallState): void {
+  function setState(state: CallState, endedAt?: string): void {
     const previousState = store.getState()
     if (state === previousState) return
 
@@ -54,7 +55,7 @@ export function createCallSessions(crashReporter: CrashReporter): CallSessions {
       events.emit({
         type: 'ended',
         session: previousState.session,
-        endedAt: new Date().toISOString(),
+        endedAt: endedAt ?? new Date().toISOString(),
       })
     }
     crashReporter.addCallBreadcrumb(getCallPhase(state))
@@ -77,18 +78,18 @@ export function createCallSessions(crashReporter: CrashReporter): CallSessions {
       session,
       joinMode,
       isRejoin: session === previousSession,
-      connectedAt: state.call?.connectedAt ?? now,
     })
   }
 
   return {
     store,
-    setObservedCalls: (calls) =>
+    setObservedCalls: (calls, endedAt) =>
       setState(
-        applyObservedCalls(store.getState(), calls, new Date().toISOString())
+        applyObservedCalls(store.getState(), calls, new Date().toISOString()),
+        endedAt
       ),
     openSession,
-    closeSession: () => setState(applyLeave(store.getState())),
+    closeSession: (endedAt) => setState(applyLeave(store.getState()), endedAt),
     subscribeToSessions: events.subscribe,
   }
 }

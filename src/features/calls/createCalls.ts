@@ -11,6 +11,7 @@ import {
   type CallAudioMonitor,
 } from './createCallAudioMonitor'
 import { createCallSessions, type CallSessions } from './createCallSessions'
+import { startCallDetection } from './startCallDetection'
 import { startInactivityTimeout } from './startInactivityTimeout'
 
 /** Join and Leave share a position, so a repeated tap must not undo the first. */
@@ -42,8 +43,7 @@ export function createCalls({
   settings,
   voices,
 }: CallsDependencies): Calls {
-  const { appLifecycle, callAudio, callObserver, crashReporter, wakeLock } =
-    services
+  const { callAudio, crashReporter, wakeLock } = services
   const sessions = createCallSessions(crashReporter)
   const audio = createCallAudioMonitor(services)
   const acceptTap = createTapGuard()
@@ -83,11 +83,7 @@ export function createCalls({
         audio.start(),
         settings.store.subscribe(applyAutoJoin),
         premium.store.subscribe(applyAutoJoin),
-        appLifecycle.subscribeToForeground(() => callObserver.refreshCalls()),
-        callObserver.subscribeToCalls((calls) => {
-          sessions.setObservedCalls(calls)
-          applyAutoJoin()
-        })
+        startCallDetection(services, sessions, applyAutoJoin)
       ),
   }
 }

@@ -7,7 +7,7 @@ export const INACTIVITY_TIMEOUT_MS = milliseconds({ minutes: 30 })
 
 /**
  * Ends a silent session that has no detected call. Nothing else would end it
- * if the user forgot to leave.
+ * if the user forgot to leave. The timeout is not part of its duration.
  */
 export function startInactivityTimeout(
   sessions: CallSessions,
@@ -23,7 +23,11 @@ export function startInactivityTimeout(
   function updateTimer(): void {
     const { call, session } = sessions.store.getState()
     if (session && !call && !playback.store.getState().isPlaying) {
-      timer ??= setTimeout(sessions.closeSession, INACTIVITY_TIMEOUT_MS)
+      const lastActivityAt = new Date().toISOString()
+      timer ??= setTimeout(
+        () => sessions.closeSession(lastActivityAt),
+        INACTIVITY_TIMEOUT_MS
+      )
     } else {
       cancelTimer()
     }

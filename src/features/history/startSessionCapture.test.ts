@@ -6,6 +6,7 @@ import {
   startJoinedCall,
   startPremiumRuntime,
 } from '@dev/testing/historyActions'
+import { INACTIVITY_TIMEOUT_MS } from '@/features/calls/startInactivityTimeout'
 import { getItemContent } from '@/features/playback/getItemContent'
 
 beforeEach(() => jest.useFakeTimers())
@@ -27,6 +28,47 @@ it('stores a session from Join to the end of the call', async () => {
       lines: [{ text: 'One' }, { text: 'Two' }],
     },
   ])
+})
+
+it('does not count the time in the background before a hang-up is noticed', async () => {
+  const runtime = await startJoinedCall()
+  const { appLifecycle, callObserver } = runtime.services
+  await speakText(runtime, 'Goodbye')
+  const endedAt = new Date().toISOString()
+
+  appLifecycle.enterBackground()
+  jest.setSystemTime(Date.now() + 3_600_000)
+  appLifecycle.enterForeground()
+  callObserver.endCall()
+
+  expect(await readSessions(runtime)).toMatchObject([{ endedAt }])
+})
+
+it('counts the time in the background of a call that continues', async () => {
+  const runtime = await startJoinedCall()
+  const { appLifecycle, callObserver } = runtime.services
+
+  appLifecycle.enterBackground()
+  await jest.advanceTimersByTimeAsync(60_000)
+  appLifecycle.enterForeground()
+  await jest.advanceTimersByTimeAsync(1000)
+  callObserver.endCall()
+
+  expect(await readSessions(runtime)).toMatchObject([
+    { endedAt: new Date().toISOString() },
+  ])
+})
+
+it('does not count the inactivity timeout', async () => {
+  const runtime = await startPremiumRuntime()
+  runtime.calls.joinCall()
+  await jest.advanceTimersByTimeAsync(5000)
+  const endedAt = new Date().toISOString()
+
+  await speakText(runtime, 'Goodbye')
+  await jest.advanceTimersByTimeAsync(INACTIVITY_TIMEOUT_MS)
+
+  expect(await readSessions(runtime)).toMatchObject([{ endedAt }])
 })
 
 it('keeps the spoken order when the clock is set back', async () => {

@@ -19,26 +19,29 @@ export function startSessionCapture(
   { calls, playback, premium, settings }: CaptureDependencies,
   writer: HistoryWriter
 ): Unsubscribe {
+  let joinedSession = calls.store.getState().session
   let capturedSession: CallSession | null = null
 
-  function updateCapturedSession(): void {
+  function updateCapturedSession(endedAt = new Date().toISOString()): void {
     const isEnabled =
       premium.store.getState().isPremium &&
       settings.store.getState().keepHistory
-    const session = isEnabled ? calls.store.getState().session : null
+    const session = isEnabled ? joinedSession : null
     if (session?.id === capturedSession?.id) return
 
-    if (capturedSession) {
-      writer.writeEnd(capturedSession, new Date().toISOString())
-    }
+    if (capturedSession) writer.writeEnd(capturedSession, endedAt)
     capturedSession = session
     if (session) writer.writeStart(session)
   }
 
   updateCapturedSession()
   return combineSubscriptions(
-    calls.store.subscribe(updateCapturedSession),
-    premium.store.subscribe(updateCapturedSession),
+    calls.subscribeToSessions((event) => {
+      const hasEnded = event.type === 'ended'
+      joinedSession = hasEnded ? null : event.session
+      updateCapturedSession(hasEnded ? event.endedAt : undefined)
+    }),
+    premium.store.subscribe(() => updateCapturedSession()),
     settings.store.subscribe(({ keepHistory }, previousState) => {
       if (keepHistory && !previousState.keepHistory) writer.clearDeletedIds()
       updateCapturedSession()
