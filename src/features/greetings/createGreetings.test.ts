@@ -55,13 +55,23 @@ it('clears every slot that holds a deleted item', async () => {
 
 it('keeps a reference whose item has not synced', async () => {
   const { greetings, phrases, settings } = await startRuntime({
-    settings: { greetingRef: UNSYNCED_REF },
+    settings: { greetingRef: UNSYNCED_REF, syncEnabled: true },
   })
 
   await phrases.savePhrase(createInput('greeting'))
 
   expect(greetings.store.getState().greeting).toBeNull()
   expect(settings.store.getState().greetingRef).toEqual(UNSYNCED_REF)
+})
+
+it('treats an unresolved reference as an empty slot while sync is off', async () => {
+  const { greetings, phrases } = await startRuntime({
+    settings: { greetingRef: UNSYNCED_REF },
+  })
+
+  const phrase = await phrases.savePhrase(createInput('greeting'))
+
+  expect(greetings.store.getState().greeting).toEqual(phrase)
 })
 
 it('resolves a reference when its item is pulled', async () => {
@@ -86,6 +96,18 @@ it('replaces an unresolved reference with wording that the user chooses', async 
   await greetings.saveSlotText('greeting', 'Hello')
 
   expect(greetings.store.getState().greeting.text).toBe('Hello')
+})
+
+it('reuses the phrase when the same wording is chosen again', async () => {
+  const { greetings, library } = await startRuntime()
+  await greetings.saveSlotText('greeting', 'Hello')
+  greetings.setSlotItem('greeting', null)
+
+  await greetings.saveSlotText('greeting', 'Hello')
+
+  expect(library.store.getState().phrases).toEqual([
+    greetings.store.getState().greeting,
+  ])
 })
 
 it('counts slot wording toward the free phrase limit', async () => {

@@ -18,7 +18,7 @@ export interface Greetings {
   store: StoreApi<GreetingsState>
   /** Null clears the slot; the item stays in the library. */
   setSlotItem: (slot: GreetingSlot, item: LibraryItem | null) => void
-  /** Fills the slot with a new phrase. Rejects as `savePhrase` does. */
+  /** Fills the slot with a phrase of `text`. Rejects as `savePhrase` does. */
   saveSlotText: (slot: GreetingSlot, text: string) => Promise<void>
   /** Speaks the slot's item, with its id as `sourceId`. A repeated tap is ignored. */
   playSlot: (slot: GreetingSlot) => void
@@ -51,6 +51,21 @@ export function createGreetings(
     if (item) playback.enqueueLine(getItemContent(item), item.id)
   }
 
+  async function saveSlotText(slot: GreetingSlot, text: string): Promise<void> {
+    // A duplicate, as after Clear, would use up one of the free phrases.
+    const existingPhrase = library.store
+      .getState()
+      .phrases.find((phrase) => phrase.text === text.trim())
+    const input = {
+      text,
+      label: '',
+      category: slot,
+      voiceId: null,
+      favourite: false,
+    }
+    slots.setItem(slot, existingPhrase ?? (await phrases.savePhrase(input)))
+  }
+
   function updateItems(): void {
     store.setState({
       greeting: slots.getItem('greeting'),
@@ -61,16 +76,7 @@ export function createGreetings(
   return {
     store,
     setSlotItem: slots.setItem,
-    saveSlotText: async (slot, text) => {
-      const phrase = await phrases.savePhrase({
-        text,
-        label: '',
-        category: slot,
-        voiceId: null,
-        favourite: false,
-      })
-      slots.setItem(slot, phrase)
-    },
+    saveSlotText,
     playSlot,
     cancelPendingGreeting: autoPlay.cancelGreeting,
     start: () => {

@@ -5,7 +5,7 @@ import { GREETING_SLOTS, type GreetingSlot } from './GreetingSlot'
 
 /**
  * Each slot is a reference stored in the settings. A reference whose item has
- * not loaded or synced yet resolves to null, and only `setItem` replaces it.
+ * not loaded or synced yet resolves to null.
  */
 export interface Slots {
   getItem: (slot: GreetingSlot) => LibraryItem | null
@@ -19,26 +19,34 @@ export function createSlots(settings: Settings, library: Library): Slots {
     return settings.store.getState()[`${slot}Ref`]?.id
   }
 
+  function getItem(slot: GreetingSlot): LibraryItem | null {
+    const id = getItemId(slot)
+    if (id === undefined) return null
+    return library.store.getState().itemsById.get(id) ?? null
+  }
+
   function setItem(slot: GreetingSlot, item: LibraryItem | null): void {
     settings.updateSettings({
       [`${slot}Ref`]: item && { type: item.type, id: item.id },
     })
   }
 
+  /** With sync on, the item of an unresolved reference may still arrive. */
+  function isSlotEmpty(slot: GreetingSlot): boolean {
+    return settings.store.getState().syncEnabled
+      ? getItemId(slot) === undefined
+      : getItem(slot) === null
+  }
+
   return {
-    getItem: (slot) => {
-      const id = getItemId(slot)
-      if (id === undefined) return null
-      return library.store.getState().itemsById.get(id) ?? null
-    },
+    getItem,
     setItem,
     applyEdit: (edit) => {
       for (const slot of GREETING_SLOTS) {
-        const id = getItemId(slot)
-        if (edit.type === 'itemSaved' && !id && edit.item.category === slot) {
-          setItem(slot, edit.item)
-        } else if (edit.type === 'itemDeleted' && edit.item.id === id) {
-          setItem(slot, null)
+        if (edit.type === 'itemSaved' && edit.item.category === slot) {
+          if (isSlotEmpty(slot)) setItem(slot, edit.item)
+        } else if (edit.type === 'itemDeleted') {
+          if (edit.item.id === getItemId(slot)) setItem(slot, null)
         }
       }
     },
