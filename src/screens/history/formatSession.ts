@@ -12,7 +12,9 @@ export function formatDay(date: string, i18n: I18n): string {
   if (isToday(date)) return i18n.t('history.today')
   if (isYesterday(date)) return i18n.t('history.yesterday')
 
-  const pattern = isThisYear(date) ? 'EEEE d MMMM' : 'EEEE d MMMM yyyy'
+  const pattern = i18n.t(
+    `history.dayPattern.${isThisYear(date) ? 'thisYear' : 'otherYear'}`
+  )
   const text = format(date, pattern, { locale: getDateLocale(i18n.language) })
   return text.charAt(0).toUpperCase() + text.slice(1)
 }
