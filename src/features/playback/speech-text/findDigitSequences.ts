@@ -1,28 +1,28 @@
-import type { TextRange } from '@/utils/TextRange'
-import { isQuantity } from './isQuantity'
+import { isQuantity, maskQuantities } from './quantities'
 import type { Replacement } from './replacements'
 
 const MIN_DIGIT_COUNT = 5
 
-/** Digits that are not part of a time, a slashed date or a number with commas. */
-const DIGIT_GROUP = String.raw`(?<!\d[:/,]?)\d+(?![:/,]?\d)`
-
-const GROUP_SEPARATOR = String.raw`(?:[-–‑. \u00A0\u202F]|\)[- ]?| ?\()`
-
-/** Not after a decimal point. Includes the bracket before an area code. */
-const SEQUENCE_START = String.raw`(?<!\d\.)(?:\((?=\d+\)[- ]?\d))?`
-
-/** Digit groups joined as in "(202) 555-0147" or "4111 1111 1111 1111". */
-const SEQUENCE_PATTERN = new RegExp(
-  `${SEQUENCE_START}${DIGIT_GROUP}(?:${GROUP_SEPARATOR}${DIGIT_GROUP})*`,
+/** Zero to nine in Arabic, Persian, Devanagari, Bengali, Thai and full width. */
+const NON_ASCII_DIGITS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10].flatMap(
+  (zeroCode) =>
+    Array.from({ length: 10 }, (_, value) =>
+      String.fromCharCode(zeroCode + value)
+    )
+)
+const NON_ASCII_DIGIT_PATTERN = new RegExp(
+  `[${NON_ASCII_DIGITS.join('')}]`,
   'g'
 )
 
-function findRanges(text: string, pattern: RegExp, offset = 0): TextRange[] {
-  return [...text.matchAll(pattern)].map((match) => ({
-    start: offset + match.index,
-    end: offset + match.index + match[0].length,
-  }))
+/** Digit groups joined as in "(202) 555-0147" or "4111 1111 1111 1111". */
+const SEQUENCE_PATTERN =
+  /(?:\((?=\d+\)[- ]?\d))?\d+(?:(?:[-‑–—－./\u00A0\u202F]| {1,2}|\)[- ]?| ?\((?=\d+\)[- ]?\d))\d+)*/g
+
+function convertDigitsToAscii(text: string): string {
+  return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) =>
+    String(NON_ASCII_DIGITS.indexOf(digit) % 10)
+  )
 }
 
 /** Splits into fours, as on a card, or else into threes, never leaving one digit. */
@@ -32,42 +32,33 @@ function splitDigitGroup(digits: string): string[] {
 }
 
 /** "202-5550147" becomes "2 0 2, 5 5 5, 0 1 4 7". The engine pauses at commas. */
-export function separateDigits(sequence: string): string {
+function separateDigits(sequence: string): string {
   return (sequence.match(/\d+/g) ?? [])
     .flatMap(splitDigitGroup)
     .map((group) => [...group].join(' '))
     .join(', ')
 }
 
+function createReplacement(
+  sentence: string,
+  match: RegExpExecArray
+): Replacement {
+  const start = match.index
+  const end = start + match[0].length
+  // Without a space, the engine reads "AB1" as one word and "2,4" as one number.
+  const prefix = /[\p{L},:]/u.test(sentence.charAt(start - 1)) ? ' ' : ''
+  const suffix = /\p{L}/u.test(sentence.charAt(end)) ? ' ' : ''
+  return { start, end, text: prefix + separateDigits(match[0]) + suffix }
+}
+
 /** Finds phone numbers, card numbers and codes, to be read digit by digit. */
 export function findDigitSequences(sentence: string): Replacement[] {
-  const getText = ({ start, end }: TextRange): string =>
-    sentence.slice(start, end)
-  const isQuantityAt = (range: TextRange): boolean =>
-    isQuantity(
-      getText(range),
-      sentence.slice(0, range.start),
-      sentence.slice(range.end)
-    )
-
-  /** A space may also separate unrelated numbers, as in "$12.50 481902". */
-  function splitUnrelatedNumbers(range: TextRange): TextRange[] {
-    const parts = findRanges(getText(range), /[^ ]+/g, range.start)
-    return parts.some(isQuantityAt) ? parts : [range]
-  }
-
-  function createReplacement(range: TextRange): Replacement {
-    // The spaces keep the digits of "AB12345C" apart from its letters.
-    const prefix = /\p{L}/u.test(sentence.charAt(range.start - 1)) ? ' ' : ''
-    const suffix = /\p{L}/u.test(sentence.charAt(range.end)) ? ' ' : ''
-    return { ...range, text: prefix + separateDigits(getText(range)) + suffix }
-  }
-
-  return findRanges(sentence, SEQUENCE_PATTERN)
-    .flatMap(splitUnrelatedNumbers)
+  const maskedText = maskQuantities(convertDigitsToAscii(sentence))
+  return [...maskedText.matchAll(SEQUENCE_PATTERN)]
     .filter(
-      (range) => getText(range).replace(/\D/g, '').length >= MIN_DIGIT_COUNT
+      ([sequence]) =>
+        sequence.replace(/\D/g, '').length >= MIN_DIGIT_COUNT &&
+        !isQuantity(sequence)
     )
-    .filter((range) => !isQuantityAt(range))
-    .map(createReplacement)
+    .map((match) => createReplacement(sentence, match))
 }
