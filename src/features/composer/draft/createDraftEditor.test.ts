@@ -62,15 +62,34 @@ describe('after the draft is cleared', () => {
     expect(editor.getText()).toBe(expectedText)
   })
 
-  it('accepts the same text when it is pasted later', () => {
+  it.each([
+    ['Yes', 'Yes'],
+    ['No', 'No thanks'],
+    ['Hello', 'Help'],
+    ['👍', '👍'],
+  ])(
+    'follows %j with %j, inserted whole 200 ms later',
+    (sentText, insertedText) => {
+      const editor = createTestEditor()
+      editor.reportTexts(sentText)
+      editor.clearDraft()
+      jest.advanceTimersByTime(200)
+
+      editor.reportTexts(insertedText)
+
+      expect(editor.getText()).toBe(insertedText)
+    }
+  )
+
+  it('keeps a racing keystroke that a slow render delayed', () => {
     const editor = createTestEditor()
     editor.reportTexts('Hello')
     editor.clearDraft()
-    jest.advanceTimersByTime(500)
+    jest.setSystemTime(Date.now() + 800)
 
-    editor.reportTexts('Hello')
+    editor.reportTexts('Helloa')
 
-    expect(editor.getText()).toBe('Hello')
+    expect(editor.getText()).toBe('a')
   })
 
   it('keeps a racing keystroke when the sent text ended with a suggestion', () => {
@@ -131,6 +150,14 @@ describe('getTextBeforeEnter', () => {
     ['keeps a typed letter', 'Hell', 'Hello', 'Hello'],
     ['keeps a backspace', 'Helloo', 'Hello', 'Hello'],
     ['keeps dictated words', 'Call', 'Call me later', 'Call me later'],
+    [
+      'keeps a letter composed with a dead key',
+      'Un caf´',
+      'Un café',
+      'Un café',
+    ],
+    ['keeps a composed Hangul syllable', '안녀', '안녕', '안녕'],
+    ['keeps a replaced number', 'Code 4819', 'Code 4891', 'Code 4891'],
   ])('%s', (_, text, editedText, expectedText) => {
     const editor = createTestEditor()
     editor.reportTexts(text, editedText)
@@ -143,6 +170,16 @@ describe('getTextBeforeEnter', () => {
     editor.reportTexts('Rivra', 'Rivera', 'Rivera')
 
     expect(editor.getTextBeforeEnter(Date.now())).toBe('Rivra')
+  })
+
+  it('keeps an earlier correction that the input reports again on Enter', () => {
+    const editor = createTestEditor()
+    editor.reportTexts('Rivra', 'Rivera')
+    jest.advanceTimersByTime(2000)
+
+    editor.reportTexts('Rivera')
+
+    expect(editor.getTextBeforeEnter(Date.now())).toBe('Rivera')
   })
 
   it('keeps a correction that was visible before Enter', () => {

@@ -8,8 +8,11 @@ import type { TextRange } from '@/utils/TextRange'
 import { isAutocorrection } from './isAutocorrection'
 import { rebaseEdit } from './rebaseEdit'
 
-/** The longest time from a write to the report of an edit that raced with it. */
-const WRITE_RACE_WINDOW_MS = 500
+/**
+ * The longest time from the render of a write to the report of an edit that
+ * raced with it. Pasting, swiping or dictating the next line takes longer.
+ */
+const WRITE_RACE_WINDOW_MS = 150
 
 /** An edit this close to Enter came from the same key press. */
 const AUTOCORRECTION_WINDOW_MS = 50
@@ -22,8 +25,8 @@ export interface DraftState extends Draft {
 
 export interface InputEdit {
   text: string
-  /** The number of edits that the native input has counted. */
-  eventCount: number
+  /** The native input's edit counter. Absent if it applies writes synchronously. */
+  eventCount?: number
   /** The native time of the edit, which a busy JavaScript thread cannot shift. */
   timestampMs: number
 }
@@ -40,6 +43,12 @@ export interface DraftEditor {
   getTextBeforeEnter: (timestampMs: number) => string
 }
 
+interface Correction {
+  originalText: string
+  correctedText: string
+  timestampMs: number
+}
+
 /** The input reports the cursor later. An edit keeps its distance from the end. */
 function replaceText(draft: Draft, text: string): Draft {
   const suffixLength = draft.text.length - draft.cursorIndex
@@ -53,32 +62,45 @@ export function createDraftEditor(getLanguageTag: () => string): DraftEditor {
     requestedSelection: undefined,
     isFocused: false,
   }))
-  let lastEdit: InputEdit = { text: '', eventCount: 0, timestampMs: 0 }
-  let draftBeforeEdit: Draft = store.getState()
+  let lastEventCount = 0
+  let lastCorrection: Correction | null = null
   let draftAfterSuggestion: Draft | null = null
-  let lastWriteTimeMs = -Infinity
+  let raceTimer: ReturnType<typeof setTimeout> | undefined
   /** What the input holds if it has applied every write. */
   let inputText = ''
   /** What it may hold instead, if it has discarded the latest writes. */
   let staleTexts: string[] = []
 
-  function getStaleTexts(): string[] {
-    const elapsedMs = Math.abs(Date.now() - lastWriteTimeMs)
-    return elapsedMs < WRITE_RACE_WINDOW_MS ? staleTexts : []
+  function recordWrite(text: string): void {
+    staleTexts = [...staleTexts, inputText]
+    inputText = text
+    clearTimeout(raceTimer)
+    // The outer timer fires after the render, however long that takes.
+    raceTimer = setTimeout(() => {
+      raceTimer = setTimeout(() => {
+        staleTexts = []
+      }, WRITE_RACE_WINDOW_MS)
+    }, 0)
   }
 
   function resolveEdit(edit: InputEdit): Draft {
     const draft = store.getState()
-    // An input discards a write only when its event count has advanced.
-    const text =
-      edit.eventCount > lastEdit.eventCount
-        ? rebaseEdit(getStaleTexts(), draft.text, edit.text)
-        : edit.text
+    const { eventCount = 0, timestampMs } = edit
+    // Only a counted edit can discard a write or come from autocorrection.
+    const isCounted = eventCount > lastEventCount
+    const text = isCounted
+      ? rebaseEdit(staleTexts, draft.text, edit.text)
+      : edit.text
     const punctuatedDraft =
       draftAfterSuggestion &&
       removeSpaceBeforePunctuation(draftAfterSuggestion, text, getLanguageTag())
-    if (text !== draft.text) draftBeforeEdit = draft
-    lastEdit = edit
+    if (isCounted && isAutocorrection(draft, text))
+      lastCorrection = {
+        originalText: draft.text,
+        correctedText: text,
+        timestampMs,
+      }
+    lastEventCount = eventCount
     inputText = edit.text
     staleTexts = []
     return punctuatedDraft ?? replaceText(draft, text)
@@ -86,11 +108,8 @@ export function createDraftEditor(getLanguageTag: () => string): DraftEditor {
 
   function setDraft({ text, cursorIndex }: Draft): void {
     const isWrite = text !== inputText
-    if (isWrite) {
-      staleTexts = [...getStaleTexts(), inputText]
-      inputText = text
-      lastWriteTimeMs = Date.now()
-    }
+    if (isWrite) recordWrite(text)
+    if (text !== lastCorrection?.correctedText) lastCorrection = null
     draftAfterSuggestion = null
     store.setState({
       text,
@@ -114,13 +133,10 @@ export function createDraftEditor(getLanguageTag: () => string): DraftEditor {
       setDraft(applyWordSuggestion(store.getState(), word))
       draftAfterSuggestion = store.getState()
     },
-    getTextBeforeEnter: (timestampMs) => {
-      const { text } = store.getState()
-      const wasCorrected =
-        timestampMs - lastEdit.timestampMs < AUTOCORRECTION_WINDOW_MS &&
-        text === lastEdit.text &&
-        isAutocorrection(draftBeforeEdit, text)
-      return wasCorrected ? draftBeforeEdit.text : text
-    },
+    getTextBeforeEnter: (timestampMs) =>
+      lastCorrection &&
+      timestampMs - lastCorrection.timestampMs < AUTOCORRECTION_WINDOW_MS
+        ? lastCorrection.originalText
+        : store.getState().text,
   }
 }

@@ -1,9 +1,14 @@
 import type { Draft } from '@/features/prediction'
 
+/** A dead key or an input method rewrites the last character: `´` to `é`. */
+function isComposition(word: string, editedWord: string): boolean {
+  return editedWord.startsWith(word.slice(0, -1)) && /[^ -~]$/.test(editedWord)
+}
+
 /**
  * True when `editedText` respells the word before the cursor of `draft`. Adding
  * or removing text at the cursor is never an autocorrection, because typing,
- * dictation and pasting look the same.
+ * dictation and pasting look the same. Neither is a changed number.
  */
 export function isAutocorrection(
   { text, cursorIndex }: Draft,
@@ -20,5 +25,10 @@ export function isAutocorrection(
     wordIndex,
     editedText.length - suffix.length
   )
-  return !editedWord.startsWith(word) && !word.startsWith(editedWord)
+  return (
+    !editedWord.startsWith(word) &&
+    !word.startsWith(editedWord) &&
+    !/\d/.test(editedWord) &&
+    !isComposition(word, editedWord)
+  )
 }

@@ -14,6 +14,8 @@ import { useRuntime } from '@/runtime/RuntimeContext'
 import { COMPOSER_BUTTON_SIZE } from '../getTalkLayout'
 import { useFontScale, useIsLargeFontScale } from '../useFontScale'
 
+const ESCAPE_CHARACTER = '\u001B'
+
 interface DraftInputProps {
   maxLineCount: number
 }
@@ -54,6 +56,14 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
     }
   }
 
+  function handleChangeText(editedText: string): void {
+    composer.applyEdit({
+      ...changeMetadataRef.current,
+      // iOS reports the Escape key, then inserts it as a control character.
+      text: editedText.replaceAll(ESCAPE_CHARACTER, ''),
+    })
+  }
+
   function handleKeyPress(event: TextInputKeyPressEvent): void {
     const { key } = event.nativeEvent
     if (key === 'Escape') playback.stopPlayback()
@@ -83,9 +93,7 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
       // In landscape, Android's full-screen editor would cover Stop.
       disableFullscreenUI
       onChange={recordChangeMetadata}
-      onChangeText={(editedText) =>
-        composer.applyEdit({ ...changeMetadataRef.current, text: editedText })
-      }
+      onChangeText={handleChangeText}
       onSelectionChange={({ nativeEvent }) =>
         composer.setCursorIndex(nativeEvent.selection.end)
       }
