@@ -11,15 +11,16 @@ const serverPort =
   loadEnv('development', path.join(PROJECT_ROOT, 'server'), 'PORT').PORT ?? 3000
 const outputDirectory = path.join(PROJECT_ROOT, `build/preview-${previewPort}`)
 
+const APP_MODULE_PATTERN = /\.tsx?$/
+const LIBRARY_MODULE_PATTERN =
+  /react-native-(gesture-handler|keyboard-controller|reanimated)\/.*\.js$/
+
 /** Babel dominates the build time, so it runs only where a worklet can occur. */
-const workletsPlugin: Plugin = {
+const createWorkletsPlugin = (modulePatterns: RegExp[]): Plugin => ({
   name: 'worklets',
   transform: {
     filter: {
-      id: [
-        /\.tsx?$/,
-        /react-native-(gesture-handler|keyboard-controller|reanimated)\/.*\.js$/,
-      ],
+      id: modulePatterns,
       code: /['"]worklet['"]|react-native-(gesture-handler|reanimated|worklets)|use(Animated|Derived|\w*Gesture\()/,
     },
     handler: async (code, filename) => {
@@ -34,7 +35,7 @@ const workletsPlugin: Plugin = {
       return { code: result?.code ?? code, map: result?.map }
     },
   },
-}
+})
 
 export default defineConfig({
   root: path.join(PROJECT_ROOT, 'dev/preview'),
@@ -42,7 +43,7 @@ export default defineConfig({
   plugins: [
     svgr({ include: '**/*.svg', svgrOptions: { native: true } }),
     rnw(),
-    workletsPlugin,
+    createWorkletsPlugin([APP_MODULE_PATTERN, LIBRARY_MODULE_PATTERN]),
   ],
   resolve: {
     alias: {
@@ -53,7 +54,10 @@ export default defineConfig({
   optimizeDeps: {
     // The dependency scan does not see the import that svgr generates.
     include: ['react-native-svg'],
-    rolldownOptions: { plugins: [workletsPlugin] },
+    // The scan also runs these plugins, on TypeScript that Babel cannot parse.
+    rolldownOptions: {
+      plugins: [createWorkletsPlugin([LIBRARY_MODULE_PATTERN])],
+    },
   },
   build: {
     outDir: path.join(outputDirectory, 'dist'),

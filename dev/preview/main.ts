@@ -1,5 +1,5 @@
 import { createRoot } from 'react-dom/client'
-import { keepInputFocus } from './browser/keepInputFocus'
+import { emulatePhoneInput } from './browser/emulatePhoneInput'
 import './page.css'
 
 const MIN_PANEL_WINDOW_WIDTH = 760
@@ -10,7 +10,7 @@ const root = createRoot(document.getElementById('root')!, {
   onCaughtError: (error) => reportError(error),
 })
 
-keepInputFocus()
+emulatePhoneInput()
 
 if (parameters.has('harness')) {
   const { installTestHarness } = await import('./device/installTestHarness')

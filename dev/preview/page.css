@@ -38,6 +38,16 @@ body {
   outline: none;
 }
 
+/* A sheet moves the focus when it opens. After a tap, a phone shows no ring. */
+[data-last-input='pointerdown'] :focus-visible {
+  outline: none;
+}
+
+/* An inset ring is not clipped by a card or a list. */
+[role]:focus-visible {
+  outline-offset: -2px;
+}
+
 /* On a phone, a multiline text field grows with its text. */
 #root textarea {
   field-sizing: content;

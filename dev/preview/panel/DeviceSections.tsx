@@ -20,7 +20,7 @@ export function DeviceSection({
           'Reset device': resetDevice,
         }}
       />
-      <p>The sample recordings are silent.</p>
+      <p>Each load adds a copy of the samples. Their recordings are silent.</p>
       <Select
         label="Platform"
         options={URL_OPTIONS.platform}
@@ -51,6 +51,7 @@ export function StorageSection({
   const databases = [databaseProvider.library, databaseProvider.history]
 
   async function deleteAudioFiles(): Promise<void> {
+    fileStorage.clearFaults()
     const paths = await fileStorage.listFiles('recordings')
     await Promise.all(paths.map(fileStorage.deleteFile))
   }
