@@ -1,13 +1,12 @@
-import { useEffect, type ReactElement } from 'react'
-import { AccessibilityInfo, StyleSheet, View } from 'react-native'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { iconSizes, spacing } from './theme/tokens'
+import { useAnnouncement } from './useAnnouncement'
 
 export function FieldError({ message }: { message: string }): ReactElement {
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message)
-  }, [message])
+  useAnnouncement(message)
 
   return (
     <View accessible role="alert" style={styles.error}>

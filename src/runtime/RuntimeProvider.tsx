@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react'
 import { I18nextProvider } from 'react-i18next'
+import { AnnouncementContext } from '@/components/useAnnouncement'
 import type { Services } from '@/services/Services'
 import { createAppRuntime } from './createAppRuntime'
 import { RuntimeContext } from './RuntimeContext'
@@ -27,7 +28,9 @@ export function RuntimeProvider({
   return (
     <RuntimeContext value={runtime}>
       <I18nextProvider i18n={runtime.i18n}>
-        {isReady && children}
+        <AnnouncementContext value={runtime.announcer.setAnnouncement}>
+          {isReady && children}
+        </AnnouncementContext>
       </I18nextProvider>
     </RuntimeContext>
   )

@@ -28,6 +28,7 @@ import { createSync, type Sync } from '@/features/sync/createSync'
 import { createVoices, type Voices } from '@/features/voices/createVoices'
 import { createI18n } from '@/i18n/createI18n'
 import type { Services } from '@/services/Services'
+import { createAnnouncer, type Announcer } from './createAnnouncer'
 
 export interface AppRuntime {
   services: Services
@@ -44,6 +45,7 @@ export interface AppRuntime {
   history: History
   sync: Sync
   composer: Composer
+  announcer: Announcer
 }
 
 /** Builds each feature once. Nothing runs until `startAppRuntime`. */
@@ -63,6 +65,7 @@ export function createAppRuntime(services: Services): AppRuntime {
   const history = createHistory({ ...core, playback, calls })
   const sync = createSync({ ...core, calls })
   const composer = createComposer({ ...core, voices, playback, calls, history })
+  const announcer = createAnnouncer({ i18n, playback, calls, greetings })
 
   return {
     ...core,
@@ -75,5 +78,6 @@ export function createAppRuntime(services: Services): AppRuntime {
     history,
     sync,
     composer,
+    announcer,
   }
 }

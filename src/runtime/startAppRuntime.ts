@@ -14,7 +14,8 @@ function startFeatures(runtime: AppRuntime): Unsubscribe {
     runtime.greetings.start(),
     runtime.history.start(),
     runtime.sync.start(),
-    runtime.composer.start()
+    runtime.composer.start(),
+    runtime.announcer.start()
   )
 }
 

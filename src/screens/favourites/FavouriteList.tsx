@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { spacing } from '@/components/theme/tokens'
 import type { MoveDirection } from '@/features/library/favouriteOrder'
@@ -23,14 +23,15 @@ export function FavouriteList({
   favourites,
 }: FavouriteListProps): ReactElement {
   const { t } = useTranslation()
-  const { library, services } = useRuntime()
+  const { announcer, library, services } = useRuntime()
   const write = useLibraryWrite()
   const [acceptTap] = useState(createTapGuard)
 
   function announcePosition(itemId: string): void {
     const items = library.store.getState().favourites
     const position = items.findIndex(({ id }) => id === itemId) + 1
-    AccessibilityInfo.announceForAccessibility(
+    announcer.setAnnouncement(
+      'favouritePosition',
       t('library.favourites.position', { position, total: items.length })
     )
   }

@@ -1,9 +1,10 @@
-import { useEffect, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native'
+import { ScrollView, StyleSheet, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { ContentColumn } from '@/components/ContentColumn'
 import { spacing } from '@/components/theme/tokens'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { StepIllustration } from './illustrations/StepIllustration'
 import { PageIndicator } from './PageIndicator'
 import { useOnboardingLayout } from './useOnboardingLayout'
@@ -21,9 +22,7 @@ export function StepContent({
   const message = t(`onboarding.steps.${step.name}.message`)
 
   // Screen reader focus stays on the button while the step changes.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(`${title}\n${message}`)
-  }, [title, message])
+  useAnnouncement(`${title}\n${message}`)
 
   return (
     <ScrollView

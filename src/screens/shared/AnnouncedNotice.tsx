@@ -1,20 +1,13 @@
-import { useEffect, type ComponentProps, type ReactElement } from 'react'
-import { AccessibilityInfo } from 'react-native'
+import type { ComponentProps, ReactElement } from 'react'
 import { Notice } from '@/components/Notice'
-import { useRuntime } from '@/runtime/RuntimeContext'
+import { useAnnouncement } from '@/components/useAnnouncement'
 
-/** A notice that a screen reader reads out, unless it would talk over speech. */
+/** A notice that a screen reader reads out, after any line that is playing. */
 export function AnnouncedNotice(
   props: ComponentProps<typeof Notice>
 ): ReactElement {
-  const { playback } = useRuntime()
   const { title, message } = props
-  const announcement = title ? `${title} ${message}` : message
-
-  useEffect(() => {
-    if (playback.store.getState().isPlaying) return
-    AccessibilityInfo.announceForAccessibility(announcement)
-  }, [announcement, playback])
+  useAnnouncement(title ? `${title} ${message}` : message)
 
   return <Notice {...props} />
 }

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { useCallback, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { Notice } from '@/components/Notice'
 import type { LineFailure } from '@/features/playback/Line'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { combineSubscriptions } from '@/utils/subscriptions'
-import { AnnouncedNotice } from './AnnouncedNotice'
 
 /** Says why playback failed, on a screen that does not show the transcript. */
 export function PlaybackFailureNotice(): ReactElement | null {
@@ -29,8 +29,9 @@ export function PlaybackFailureNotice(): ReactElement | null {
   )
 
   if (!failure) return null
+  // The runtime's announcer already reads the failure out.
   return (
-    <AnnouncedNotice
+    <Notice
       tone="danger"
       message={t(`playback.failures.${failure}`)}
       onDismiss={() => setFailure(null)}

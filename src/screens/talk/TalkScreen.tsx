@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react'
+import { useTranslation } from 'react-i18next'
 import {
   StyleSheet,
   useWindowDimensions,
@@ -8,14 +9,14 @@ import {
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme/tokens'
+import { useAnnouncement } from '@/components/useAnnouncement'
 import { useSetting } from '@/screens/shared/useSetting'
 import { CallBanner } from './banner/CallBanner'
 import { ComposerCard } from './composer/ComposerCard'
-import { getTalkLayout, SECTION_GAP } from './getTalkLayout'
+import { getTalkLayout, SECTION_GAP, SIDE_COLUMN_WIDTH } from './getTalkLayout'
 import { FavouritesStrip } from './shortcuts/FavouritesStrip'
 import { QuickReplies } from './shortcuts/QuickReplies'
 import { Transcript } from './transcript/Transcript'
-import { useAnnouncements } from './useAnnouncements'
 import { useFontScale } from './useFontScale'
 import { useWarning } from './warnings/useWarning'
 import { WarningNotice } from './warnings/WarningNotice'
@@ -32,6 +33,7 @@ export function TalkScreen(): ReactElement {
 }
 
 function TalkContent(): ReactElement {
+  const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
   const [size, setSize] = useState({ width, height })
   const { warning, dismissVoiceWarning } = useWarning()
@@ -41,40 +43,49 @@ function TalkContent(): ReactElement {
     hasWarning: warning !== null,
     areSuggestionsEnabled: useSetting('showSuggestions'),
   })
-  const { isSideBySide } = layout
-  useAnnouncements(warning)
+  const { hasSideColumn } = layout
+  useAnnouncement(warning && t(`talk.warnings.${warning}`))
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
     // A hidden tab has no size.
     if (nativeEvent.layout.width > 0) setSize(nativeEvent.layout)
   }
 
-  const strip = <FavouritesStrip hasQuickReplies={!layout.hasQuickReplyRow} />
-
-  return (
-    <View testID="talk-content" onLayout={handleLayout} style={styles.column}>
-      <View style={isSideBySide && styles.row}>
-        <View style={isSideBySide && styles.sideBanner}>
-          <CallBanner
-            hasCaption={layout.hasBannerCaption}
-            warning={layout.hasWarningRow ? null : warning}
-          />
-        </View>
-        {isSideBySide && <View style={styles.sideStrip}>{strip}</View>}
-      </View>
-      {warning && layout.hasWarningRow && (
-        <WarningNotice
-          warning={warning}
-          onDismissVoiceWarning={dismissVoiceWarning}
-        />
-      )}
-      <Transcript />
+  const shortcuts = (
+    <View style={styles.shortcuts}>
       {layout.hasQuickReplyRow && <QuickReplies variant="row" />}
-      {!isSideBySide && strip}
-      <ComposerCard
-        hasSuggestions={layout.hasSuggestions}
-        maxLineCount={layout.maxInputLineCount}
-      />
+      <FavouritesStrip hasQuickReplies={!layout.hasQuickReplyRow} />
+    </View>
+  )
+
+  // Only the shortcuts change parent, so the input keeps its focus.
+  return (
+    <View
+      testID="talk-content"
+      onLayout={handleLayout}
+      style={[styles.column, hasSideColumn && styles.row]}
+    >
+      <View style={[styles.status, hasSideColumn && styles.sideColumn]}>
+        <CallBanner
+          hasCaption={layout.hasBannerCaption}
+          warning={layout.hasWarningRow ? null : warning}
+        />
+        {warning && layout.hasWarningRow && (
+          <WarningNotice
+            warning={warning}
+            onDismissVoiceWarning={dismissVoiceWarning}
+          />
+        )}
+        {hasSideColumn && shortcuts}
+      </View>
+      <View style={styles.column}>
+        <Transcript hasCompactLines={layout.hasCompactLines} />
+        {!hasSideColumn && shortcuts}
+        <ComposerCard
+          hasSuggestions={layout.hasSuggestions}
+          maxLineCount={layout.maxInputLineCount}
+        />
+      </View>
     </View>
   )
 }
@@ -87,7 +98,8 @@ const styles = StyleSheet.create({
     paddingBottom: SECTION_GAP,
   },
   column: { flex: 1, gap: SECTION_GAP },
-  row: { flexDirection: 'row', gap: SECTION_GAP },
-  sideBanner: { width: '47%' },
-  sideStrip: { flex: 1, justifyContent: 'center' },
+  row: { flexDirection: 'row' },
+  status: { gap: SECTION_GAP },
+  sideColumn: { width: SIDE_COLUMN_WIDTH },
+  shortcuts: { marginTop: 'auto', gap: SECTION_GAP },
 })

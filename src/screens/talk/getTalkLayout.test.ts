@@ -41,8 +41,19 @@ it('merges quick replies whose labels are too wide for one row', () => {
   })
 })
 
-it('moves the strip beside the banner above a landscape keyboard', () => {
-  expect(getLayout({ width: 616, height: 180 }).isSideBySide).toBe(true)
+it('uses two columns above a landscape keyboard', () => {
+  expect(getLayout({ width: 616, height: 165 })).toMatchObject({
+    hasSideColumn: true,
+    hasQuickReplyRow: true,
+    hasCompactLines: true,
+  })
+})
+
+it('makes lines compact on a small phone only for large text', () => {
+  const size = { width: 296, height: 283 }
+
+  expect(getLayout(size).hasCompactLines).toBe(false)
+  expect(getLayout({ ...size, fontScale: 2 }).hasCompactLines).toBe(true)
 })
 
 it('moves a warning into the banner when nothing else makes room', () => {

@@ -2,15 +2,17 @@ import { sizes, spacing, typography } from '@/components/theme/tokens'
 
 export const SECTION_GAP = spacing.xs
 export const COMPOSER_BUTTON_SIZE = 48
+export const SIDE_COLUMN_WIDTH = 284
 
-/** The widths below are for a font scale of 1. */
+/** These sizes are for a font scale of 1. */
 const MIN_QUICK_REPLY_ROW_WIDTH = 280
 const SINGLE_LINE_MESSAGE_WIDTH = 350
-const MIN_SIDE_BY_SIDE_WIDTH = 520
+const MIN_SINGLE_COLUMN_HEIGHT = 260
 
+const MIN_TWO_COLUMN_WIDTH = 540
 const MAX_INPUT_LINE_COUNT = 5
 
-export interface LayoutConstraints {
+interface LayoutConstraints {
   /** The size of the content area, above the keyboard or the tab bar. */
   width: number
   height: number
@@ -19,19 +21,31 @@ export interface LayoutConstraints {
   areSuggestionsEnabled: boolean
 }
 
-export interface TalkLayout {
+interface LayoutOptions {
+  /** The banner and the shortcuts are beside the transcript and the composer. */
+  hasSideColumn: boolean
   hasBannerCaption: boolean
   /** When false, the quick replies start the favourites strip. */
   hasQuickReplyRow: boolean
   hasSuggestions: boolean
   /** When false, a warning is shortened and shown in the banner. */
   hasWarningRow: boolean
-  /** The favourites strip is beside the banner. */
-  isSideBySide: boolean
+  /** Transcript lines show their state as an icon, and Repeat only in the menu. */
+  hasCompactLines: boolean
+}
+
+interface TalkLayout extends LayoutOptions {
   maxInputLineCount: number
 }
 
-type Sections = Omit<TalkLayout, 'maxInputLineCount'>
+/** Ways to make room, in order, with the column that each one shortens. */
+const REDUCTIONS = [
+  ['side', { hasBannerCaption: false }],
+  ['side', { hasQuickReplyRow: false }],
+  ['main', { hasSuggestions: false }],
+  ['side', { hasWarningRow: false }],
+  ['main', { hasCompactLines: true }],
+] as const
 
 /** The height of the favourites strip and of the suggestion row. */
 export function getRowHeight(fontScale: number): number {
@@ -41,77 +55,97 @@ export function getRowHeight(fontScale: number): number {
   )
 }
 
-/** Estimates the height with one line of input and two lines of transcript. */
-function getRequiredHeight(
-  sections: Sections,
-  { width, fontScale, hasWarning }: LayoutConstraints
-): number {
+function getColumnHeight(sectionHeights: Record<string, number>): number {
+  return Object.values(sectionHeights)
+    .filter((height) => height > 0)
+    .reduce((total, height) => total + SECTION_GAP + height)
+}
+
+/**
+ * Estimates the height that each column has left with one line of input and
+ * two lines of transcript. A single column has the same value for both.
+ */
+function getFreeHeights(
+  options: LayoutOptions,
+  { width, height, fontScale, hasWarning }: LayoutConstraints
+): Record<'side' | 'main', number> {
   const getTextHeight = (
     variant: keyof typeof typography,
     lineCount = 1
   ): number => typography[variant].lineHeight * fontScale * lineCount
   const messageLineCount = Math.ceil(
-    (SINGLE_LINE_MESSAGE_WIDTH * fontScale) / width
+    (SINGLE_LINE_MESSAGE_WIDTH * fontScale) /
+      (options.hasSideColumn ? SIDE_COLUMN_WIDTH : width)
   )
   const rowHeight = getRowHeight(fontScale)
 
-  const heights = {
-    banner: sections.hasBannerCaption
+  const sideHeights = {
+    banner: options.hasBannerCaption
       ? getTextHeight('bodyStrong') +
         getTextHeight('caption', messageLineCount) +
         spacing.lg
       : rowHeight + spacing.xxs,
     warning:
-      hasWarning && sections.hasWarningRow
+      hasWarning && options.hasWarningRow
         ? getTextHeight('callout', messageLineCount) + spacing.xl
         : 0,
-    transcript:
-      getTextHeight('speech', 2) + getTextHeight('caption') + spacing.lg,
-    quickReplies: sections.hasQuickReplyRow
+    quickReplies: options.hasQuickReplyRow
       ? getTextHeight('small') + spacing.xxl + spacing.xxs
       : 0,
-    strip: sections.isSideBySide ? 0 : rowHeight,
+    strip: rowHeight,
+  }
+  const mainHeights = {
+    transcript:
+      getTextHeight('speech', 2) + getTextHeight('caption') + spacing.lg,
     composer:
       Math.max(getTextHeight('speech'), COMPOSER_BUTTON_SIZE) +
       spacing.md +
-      (sections.hasSuggestions ? rowHeight : 0),
+      (options.hasSuggestions ? rowHeight : 0),
   }
-  return Object.values(heights)
-    .filter((height) => height > 0)
-    .reduce((total, height) => total + SECTION_GAP + height)
+  if (options.hasSideColumn) {
+    return {
+      side: height - getColumnHeight(sideHeights),
+      main: height - getColumnHeight(mainHeights),
+    }
+  }
+  const freeHeight =
+    height - getColumnHeight({ ...sideHeights, ...mainHeights })
+  return { side: freeHeight, main: freeHeight }
 }
 
-/** Applies each reduction in turn until the sections fit. */
-export function getTalkLayout(constraints: LayoutConstraints): TalkLayout {
-  const { width, height, fontScale, areSuggestionsEnabled } = constraints
-  const reductions: Partial<Sections>[] = [
-    { hasBannerCaption: false },
-    { hasQuickReplyRow: false },
-    { isSideBySide: width >= MIN_SIDE_BY_SIDE_WIDTH },
-    { hasSuggestions: false },
-    { hasWarningRow: false },
-  ]
-  let sections: Sections = {
+function fitOptions(
+  constraints: LayoutConstraints,
+  hasSideColumn: boolean
+): LayoutOptions {
+  const { width, fontScale, areSuggestionsEnabled } = constraints
+  const shortcutsWidth = hasSideColumn ? SIDE_COLUMN_WIDTH : width
+  let options: LayoutOptions = {
+    hasSideColumn,
     hasBannerCaption: true,
-    hasQuickReplyRow: width >= MIN_QUICK_REPLY_ROW_WIDTH * fontScale,
+    hasQuickReplyRow: shortcutsWidth >= MIN_QUICK_REPLY_ROW_WIDTH * fontScale,
     hasSuggestions: areSuggestionsEnabled,
     hasWarningRow: true,
-    isSideBySide: false,
+    hasCompactLines: hasSideColumn,
   }
-  for (const reduction of reductions) {
-    if (getRequiredHeight(sections, constraints) <= height) break
-    sections = { ...sections, ...reduction }
+  for (const [column, reduction] of REDUCTIONS) {
+    if (getFreeHeights(options, constraints)[column] < 0)
+      options = { ...options, ...reduction }
   }
+  return options
+}
 
-  const freeHeight = Math.max(
-    0,
-    height - getRequiredHeight(sections, constraints)
-  )
+export function getTalkLayout(constraints: LayoutConstraints): TalkLayout {
+  const { width, height, fontScale } = constraints
+  const hasSideColumn =
+    width >= MIN_TWO_COLUMN_WIDTH &&
+    height < MIN_SINGLE_COLUMN_HEIGHT * fontScale
+  const options = fitOptions(constraints, hasSideColumn)
   const extraLineCount = Math.round(
-    freeHeight / (typography.speech.lineHeight * fontScale)
+    Math.max(0, getFreeHeights(options, constraints).main) /
+      (typography.speech.lineHeight * fontScale)
   )
   return {
-    ...sections,
+    ...options,
     maxInputLineCount: Math.min(1 + extraLineCount, MAX_INPUT_LINE_COUNT),
   }
 }

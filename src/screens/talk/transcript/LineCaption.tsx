@@ -69,6 +69,16 @@ export function LineCaption({ line }: { line: Line }): ReactElement {
   )
 }
 
+export function LineStatusIcon({ line }: { line: Line }): ReactElement {
+  const { text, icon, color = 'textMuted' } = useCaption(line)
+
+  return (
+    <View accessible role="img" aria-label={text}>
+      <Icon name={icon} size={iconSizes.sm} color={color} />
+    </View>
+  )
+}
+
 const styles = StyleSheet.create({
   caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   text: { flexShrink: 1 },

@@ -11,6 +11,7 @@ const BOTTOM_ANCHOR = {
 
 interface LineListProps {
   lines: readonly Line[]
+  isCompact: boolean
   onOpenMenu: (line: Line) => void
 }
 
@@ -18,7 +19,11 @@ function getLineKey(line: Line): string {
   return line.id
 }
 
-export function LineList({ lines, onOpenMenu }: LineListProps): ReactElement {
+export function LineList({
+  lines,
+  isCompact,
+  onOpenMenu,
+}: LineListProps): ReactElement {
   const listRef = useRef<FlashListRef<Line>>(null)
   const lastLine = lines.at(-1)
   const scrollToEnd = useCallback(
@@ -27,9 +32,9 @@ export function LineList({ lines, onOpenMenu }: LineListProps): ReactElement {
   )
   const renderLine = useCallback(
     ({ item }: { item: Line }) => (
-      <LineRow line={item} onOpenMenu={onOpenMenu} />
+      <LineRow line={item} isCompact={isCompact} onOpenMenu={onOpenMenu} />
     ),
-    [onOpenMenu]
+    [isCompact, onOpenMenu]
   )
 
   // Every line is the user's own, so a new one is shown even after scrolling up.

@@ -20,24 +20,33 @@ const ICON_SIZE = 20
 
 interface LineRowProps {
   line: Line
+  isCompact: boolean
   onOpenMenu: (line: Line) => void
 }
 
 export const LineRow = memo(function LineRow({
   line,
+  isCompact,
   onOpenMenu,
 }: LineRowProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
   const speakLine = useSpeakLine()
-  const isStacked = useIsLargeFontScale()
+  const hasFailed = line.status === 'failed'
+  const hasCaption = !isCompact || hasFailed
+  const isStacked = useIsLargeFontScale() && hasCaption
   const text = getExcerpt(getLineText(line))
   const repeatLine = (): void => speakLine(line.content, REPEAT_SOURCE_ID)
 
   return (
     <View
       testID="transcript-line"
-      style={[styles.card, !isStacked && styles.row, styles[line.status]]}
+      style={[
+        styles.card,
+        !isStacked && styles.row,
+        hasCaption && styles.captionedCard,
+        styles[line.status],
+      ]}
     >
       <Pressable
         // The buttons beside it serve a hardware keyboard.
@@ -49,12 +58,12 @@ export const LineRow = memo(function LineRow({
         onLongPress={repeatLine}
         style={({ pressed }) => [
           styles.content,
-          !isStacked && styles.fill,
+          !isStacked && styles.rowContent,
           pressed && styles.pressed,
         ]}
       >
         <LineText line={line} />
-        {!isStacked && <LineCaption line={line} />}
+        {hasCaption && !isStacked && <LineCaption line={line} />}
       </Pressable>
       <View style={styles.controls}>
         {isStacked && (
@@ -62,7 +71,8 @@ export const LineRow = memo(function LineRow({
             <LineCaption line={line} />
           </View>
         )}
-        {line.status === 'failed' ? (
+        {!hasCaption && <LineStatusIcon line={line} />}
+        {hasFailed && (
           <Button
             size="compact"
             variant="raised"
@@ -70,7 +80,8 @@ export const LineRow = memo(function LineRow({
             aria-label={t('talk.line.retry', { text })}
             onPress={repeatLine}
           />
-        ) : (
+        )}
+        {hasCaption && !hasFailed && (
           <IconButton
             icon="rotate-ccw"
             iconSize={ICON_SIZE}
@@ -97,19 +108,20 @@ const useStyles = createThemedStyles((colors) => ({
   },
   card: {
     marginTop: SECTION_GAP,
-    paddingVertical: spacing.sm - 1,
     paddingLeft: sizes.cardPadding,
     paddingRight: spacing.xxs,
     borderWidth: 1,
     borderColor: colors.transparent,
     borderRadius: radii.card,
   },
+  captionedCard: { paddingVertical: spacing.sm - 1 },
   queued: { borderColor: colors.controlBorder, borderStyle: 'dashed' },
   speaking: { backgroundColor: colors.accentTint },
   spoken: { backgroundColor: colors.surface },
   stopped: { backgroundColor: colors.surface },
   failed: { backgroundColor: colors.dangerTint },
   content: { paddingRight: spacing.xxs },
+  rowContent: { flex: 1, alignSelf: 'center' },
   controls: { flexDirection: 'row', alignItems: 'center' },
   fill: { flex: 1 },
   pressed: { opacity: 0.6 },

@@ -10,7 +10,13 @@ import { LineList } from './LineList'
 import { LineMenu } from './LineMenu'
 import { PendingGreeting } from './PendingGreeting'
 
-export const Transcript = memo(function Transcript(): ReactElement {
+interface TranscriptProps {
+  hasCompactLines: boolean
+}
+
+export const Transcript = memo(function Transcript({
+  hasCompactLines,
+}: TranscriptProps): ReactElement {
   const lines = useStore(
     useRuntime().playback.transcript.store,
     (state) => state.lines
@@ -20,7 +26,11 @@ export const Transcript = memo(function Transcript(): ReactElement {
   return (
     <View testID="transcript" style={styles.transcript}>
       {lines.length > 0 ? (
-        <LineList lines={lines} onOpenMenu={menu.open} />
+        <LineList
+          lines={lines}
+          isCompact={hasCompactLines}
+          onOpenMenu={menu.open}
+        />
       ) : (
         <EmptyTranscript />
       )}

@@ -1,3 +1,4 @@
+import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
 import { advanceTime, pressButton } from '@dev/testing/libraryActions'
@@ -73,4 +74,41 @@ it('announces a warning', async () => {
   await renderApp({ settings: { volume: 0 } })
 
   expect(await getAnnouncements()).toEqual(['Sayline’s volume is at zero.'])
+})
+
+describe('a notice that appears while a line plays', () => {
+  const SAVE_FAILURE = expect.stringMatching(/full/)
+
+  async function failSaveWhileSpeaking() {
+    const { services } = await renderApp({ isPremium: true })
+    await sendLine('Hello')
+    fireEvent.press(screen.getByRole('tab', { name: 'Settings' }))
+    services.disk.setState({ isFull: true })
+    fireEvent(
+      screen.getByRole('switch', { name: /Auto-Join/ }),
+      'valueChange',
+      true
+    )
+    await advanceTime(1000)
+    return services
+  }
+
+  it('is announced when the line ends', async () => {
+    const services = await failSaveWhileSpeaking()
+    expect(await getAnnouncements()).toEqual([])
+
+    services.speechSynthesizer.emitFinish()
+
+    expect(await getAnnouncements()).toEqual([SAVE_FAILURE])
+  })
+
+  it('is not announced if it has gone by then', async () => {
+    const services = await failSaveWhileSpeaking()
+    services.disk.setState({ isFull: false })
+    await pressButton('Retry')
+
+    services.speechSynthesizer.emitFinish()
+
+    expect(await getAnnouncements()).toEqual([])
+  })
 })
