@@ -14,7 +14,7 @@ const SCRIPT_TERMINATORS = /[。！？।॥؟۔።፧։။]+[」』”’）)"]
 
 /** These end one only before a space and a letter that is not lower case. */
 const SHARED_TERMINATORS =
-  /([.!?]+)(?:["”’')\]]|\s?»)*(?=\s+["“‘'(¿¡]?[\p{Lu}\p{Lo}])/u
+  /(?<![.!?])([.!?]+)(?:["”’')\]]|\s?»)*(?=\s+["“‘'(¿¡]?[\p{Lu}\p{Lo}])/u
 
 const PARAGRAPH_BREAK = /\S(?=[^\S\n]*\n\s*\n)/u
 
