@@ -1,4 +1,8 @@
-const STEP_DURATION_MS = 2
+/**
+ * React Native runs timers once per frame, so shorter steps lengthen the whole task. This is the
+ * duration of React's own time slice, and leaves most of a frame free.
+ */
+const STEP_DURATION_MS = 5
 
 /** Long work, written as a generator that yields wherever it may be suspended. */
 export type Steps<Result = void> = Generator<void, Result, void>
