@@ -22,6 +22,10 @@ it.each([
   expect(getFinishedLength(text.slice(0, -1), text)).toBe(0)
 })
 
+it('finishes at the double-space shortcut for a full stop', () => {
+  expect(getFinishedLength('Hello ', 'Hello. ')).toBe('Hello. '.length)
+})
+
 it('excludes a swiped word that starts the next sentence', () => {
   expect(getFinishedLength('Hello.', 'Hello. How')).toBe('Hello. '.length)
 })

@@ -18,7 +18,8 @@ export function getFinishedLength(previousText: string, text: string): number {
   if (
     insertionLength <= 0 ||
     insertionLength > MAX_INSERTION_LENGTH ||
-    !text.startsWith(previousText)
+    // A keyboard's double-space shortcut replaces the last space with ". ".
+    !text.startsWith(previousText.trimEnd())
   ) {
     return 0
   }
