@@ -85,6 +85,17 @@ describe('speakEachSentence', () => {
     expect(spokenTexts).toEqual(['Dr. Vale said 2.5 tablets.'])
     expect(getDraftText()).toBe('Is th')
   })
+
+  it('speaks a sentence when a suggestion starts the next one', async () => {
+    const { composer, typeText, getDraftText, spokenTexts } =
+      await startComposer({ speakEachSentence: true })
+    typeText('Hello.')
+
+    composer.insertWord('How')
+
+    expect(spokenTexts).toEqual(['Hello.'])
+    expect(getDraftText()).toBe('How ')
+  })
 })
 
 describe('autoPlayHoldMessage', () => {

@@ -10,7 +10,7 @@ import {
   type InputEdit,
 } from './draft/createDraftEditor'
 import { getFinishedLength } from './getFinishedLength'
-import { getBuiltInReplies, type QuickReply } from './quickReplies'
+import { getQuickReplyText, type QuickReply } from './quickReplies'
 import { spellWord } from './spelling/spellWord'
 import { startAutoHoldMessage } from './startAutoHoldMessage'
 import {
@@ -79,6 +79,17 @@ export function createComposer(dependencies: ComposerDependencies): Composer {
       )
   }
 
+  /** The space before `word` finishes a sentence, as a typed space does. */
+  function insertWord(word: string): void {
+    const { text, cursorIndex } = editor.store.getState()
+    const finishesSentence =
+      settings.store.getState().speakEachSentence &&
+      cursorIndex === text.length &&
+      getFinishedLength(text, `${text} `) > 0
+    if (finishesSentence) sendText(text)
+    editor.insertWord(word)
+  }
+
   function sendDraftOnEnter(timestampMs: number): void {
     const isKeyRelease =
       services.device.platform === 'android' &&
@@ -89,9 +100,8 @@ export function createComposer(dependencies: ComposerDependencies): Composer {
   }
 
   function speakQuickReply(reply: QuickReply): void {
-    const customText =
-      reply === 'hold' ? settings.store.getState().holdMessage : null
-    const text = customText ?? getBuiltInReplies(i18n)[reply]
+    const { holdMessage } = settings.store.getState()
+    const text = getQuickReplyText(reply, holdMessage, i18n)
     playback.enqueueLine({ kind: 'phrase', text }, `quickReply:${reply}`)
   }
 
@@ -99,7 +109,7 @@ export function createComposer(dependencies: ComposerDependencies): Composer {
     store: editor.store,
     suggestionStore: suggester.store,
     setCursorIndex: editor.setCursorIndex,
-    insertWord: editor.insertWord,
+    insertWord,
     applyEdit,
     replaceDraft,
     setFocused: (isFocused) => editor.store.setState({ isFocused }),
@@ -109,7 +119,7 @@ export function createComposer(dependencies: ComposerDependencies): Composer {
     speakSpelling: (word) => {
       const language = selectLanguage([getLanguageTag(), i18n.language])
       playback.enqueueLine(
-        { kind: 'typed', text: spellWord(word, language) },
+        { kind: 'phrase', text: spellWord(word, language) },
         `spelling:${word}`
       )
     },

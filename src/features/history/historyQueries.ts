@@ -49,7 +49,7 @@ export async function readRecentTexts(
   limit: number
 ): Promise<string[]> {
   const rows = await database.executeQuery<{ text: string }>({
-    sql: `SELECT text FROM spoken_line WHERE kind <> 'recording'
+    sql: `SELECT text FROM spoken_line WHERE kind = 'typed'
       ORDER BY sequenceNumber DESC LIMIT ${limit}`,
   })
   return rows.map(({ text }) => text).reverse()

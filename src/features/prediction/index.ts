@@ -1,4 +1,5 @@
 export { createPredictor } from './createPredictor'
 export { applyWordSuggestion, removeSpaceBeforePunctuation } from './editDraft'
 export type { Draft, Predictor, Suggestions, UserTextSource } from './types'
+export { isPossibleCodeFragment } from './userText/privacy'
 export { MAX_INDEXED_HISTORY_LINES } from './userText/sourceSettings'

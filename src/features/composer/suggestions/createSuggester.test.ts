@@ -101,18 +101,61 @@ it('does not suggest a built-in quick reply', async () => {
   expect(await getSuggestions('One mo')).toMatchObject({ line: null })
 })
 
-it.each(['One moment, please. I’m typing.', 'A as in Alpha, L as in Lima'])(
-  'does not suggest %j from History',
-  async (text) => {
-    const { completeCall, getSuggestions } = await startSuggester({
-      isPremium: true,
-    })
+it('does not suggest a spelling', async () => {
+  const { composer, getSuggestions } = await startSuggester()
 
-    await completeCall(text)
+  composer.speakSpelling('A48')
 
-    expect(await getSuggestions(text.slice(0, 4))).toMatchObject({ line: null })
-  }
-)
+  expect(await getSuggestions('A as')).toMatchObject({ line: null })
+})
+
+it('does not suggest a deleted phrase that History holds', async () => {
+  const { getSuggestions } = await startSuggester({
+    isPremium: true,
+    history: [{ lines: [{ kind: 'phrase', text: 'Ask for Quillon.' }] }],
+  })
+
+  expect(await getSuggestions('Ask')).toMatchObject({ line: null })
+})
+
+it('stops suggesting History when Premium expires', async () => {
+  const { services, getSuggestions } = await startSuggester({
+    isPremium: true,
+    history: [{ lines: ['Ask for Quillon.'] }],
+  })
+  await getSuggestions('Ask')
+
+  services.billing.expirePremium()
+
+  expect(await getSuggestions('Ask')).toMatchObject({ line: null })
+})
+
+it('omits a phrase deleted on another screen as soon as focus returns', async () => {
+  const { composer, library, savedPhrases, getSuggestions } =
+    await startSuggester({ phrases: [{ text: 'Ask for Quillon.' }] })
+  await getSuggestions('Ask')
+  composer.setFocused(false)
+  await library.deleteItem(savedPhrases[0].id)
+  await jest.advanceTimersByTimeAsync(1000)
+
+  composer.setFocused(true)
+
+  expect(composer.suggestionStore.getState().line).toBeNull()
+})
+
+it('does not suggest part of a PIN that was spoken sentence by sentence', async () => {
+  const { sendLine, getSuggestions } = await startSuggester({
+    settings: { speakEachSentence: true },
+  })
+
+  await sendLine('It starts with 48, I think.')
+  await sendLine('Then 21.')
+
+  expect(await getSuggestions('It starts with 4')).toEqual({
+    line: null,
+    words: [],
+  })
+})
 
 it('does not suggest a line that may hold a PIN', async () => {
   const { sendLine, getSuggestions } = await startSuggester()

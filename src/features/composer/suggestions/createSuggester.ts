@@ -5,7 +5,6 @@ import {
   type Suggestions,
   type UserTextSource,
 } from '@/features/prediction'
-import type { Settings } from '@/features/settings/createSettings'
 import type { Voices } from '@/features/voices/createVoices'
 import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions'
 import type { DraftEditor, DraftState } from '../draft/createDraftEditor'
@@ -17,11 +16,10 @@ import {
 const NO_SUGGESTIONS: Suggestions = { words: [], line: null }
 
 export interface SuggesterDependencies extends UserTextDependencies {
-  settings: Settings
   voices: Voices
 }
 
-export interface Suggester {
+interface Suggester {
   store: StoreApi<Suggestions>
   start: () => Unsubscribe
 }
@@ -48,6 +46,7 @@ function connectPredictor(
     'history',
   ])
   let timer: ReturnType<typeof setTimeout> | undefined
+  let hasBeenActive = false
 
   function isActive(): boolean {
     return (
@@ -80,8 +79,10 @@ function connectPredictor(
   }
 
   function scheduleLoad(): void {
+    // Deleted text must leave the index before the input regains focus.
+    hasBeenActive ||= isActive()
     // The transcript changes just before the engine call, which must not wait.
-    if (isActive() && staleSources.size > 0)
+    if (hasBeenActive && staleSources.size > 0)
       timer ??= setTimeout(loadStaleData, 0)
   }
 

@@ -1,24 +1,28 @@
-import type { i18n as I18n } from 'i18next'
 import type { History } from '@/features/history/createHistory'
 import type { Library } from '@/features/library/createLibrary'
 import type { Playback } from '@/features/playback/createPlayback'
 import {
+  isPossibleCodeFragment,
   MAX_INDEXED_HISTORY_LINES,
   type UserTextSource,
 } from '@/features/prediction'
+import type { Premium } from '@/features/premium/createPremium'
+import type { Settings } from '@/features/settings/createSettings'
 import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions'
-import { getBuiltInReplies } from '../quickReplies'
-import { isSpelling } from '../spelling/spellWord'
 
 export interface UserTextDependencies {
   history: History
-  i18n: I18n
   library: Library
   playback: Playback
+  premium: Premium
+  settings: Settings
 }
 
-/** The text that the user wrote, without the app's own wording. */
-export interface UserTextSources {
+/**
+ * Saved phrases and typed lines. Other spoken lines are the app's own wording,
+ * or phrases, whose suggestions must end when they are deleted.
+ */
+interface UserTextSources {
   /** Oldest first. Never rejects. */
   readLines: (source: UserTextSource) => Promise<string[]>
   subscribeToChanges: (
@@ -28,26 +32,28 @@ export interface UserTextSources {
 
 export function createUserTextSources({
   history,
-  i18n,
   library,
   playback,
+  premium,
+  settings,
 }: UserTextDependencies): UserTextSources {
   const transcriptStore = playback.transcript.store
   // The transcript outlives its call, so it may hold what History has deleted.
   let excludedLineIds = new Set<string>()
 
-  function omitBuiltInTexts(texts: string[]): string[] {
-    const replies = Object.values(getBuiltInReplies(i18n))
-    return texts.filter((text) => !replies.includes(text) && !isSpelling(text))
-  }
-
-  /** Omits spoken phrases, whose suggestions must end when they are deleted. */
   function getTypedTexts(): string[] {
     return transcriptStore
       .getState()
       .lines.flatMap(({ id, content }) =>
         content.kind === 'typed' && !excludedLineIds.has(id) ? content.text : []
       )
+  }
+
+  /** `speakEachSentence` can spread the digits of one draft over several lines. */
+  function omitCodeFragments(texts: string[]): string[] {
+    return settings.store.getState().speakEachSentence
+      ? texts.filter((text) => !isPossibleCodeFragment(text))
+      : texts
   }
 
   return {
@@ -59,13 +65,11 @@ export function createUserTextSources({
             .phrases.map(({ text }) => text)
             .reverse()
         case 'transcript':
-          return omitBuiltInTexts(getTypedTexts())
+          return omitCodeFragments(getTypedTexts())
         case 'history':
-          return omitBuiltInTexts(
-            await history
-              .readRecentTexts(MAX_INDEXED_HISTORY_LINES)
-              .catch(() => [])
-          )
+          return history
+            .readRecentTexts(MAX_INDEXED_HISTORY_LINES)
+            .then(omitCodeFragments, () => [])
       }
     },
     subscribeToChanges: (listener) =>
@@ -77,14 +81,17 @@ export function createUserTextSources({
           if (lines.length !== previousState.lines.length)
             listener('transcript')
         }),
+        premium.store.subscribe(({ isPremium }, previousState) => {
+          if (isPremium !== previousState.isPremium) listener('history')
+        }),
         history.subscribeToChanges((change) => {
-          // The transcript supplies the lines of the open session.
-          if (change === 'lineAdded') return
-          listener('history')
+          // Until a session ends, the transcript supplies its lines.
+          if (change === 'sessionEnded') listener('history')
           if (change === 'sessionsDeleted') {
             excludedLineIds = new Set(
               transcriptStore.getState().lines.map(({ id }) => id)
             )
+            listener('history')
             listener('transcript')
           }
         })

@@ -100,7 +100,8 @@ export class UserTextIndex {
       occurrences: [],
       isComplete: false,
     }
-    const isSensitive = isSensitiveLine(text)
+    const isSensitive =
+      this.settings.omitsSensitiveLines && isSensitiveLine(text)
     this.lineByText.set(text, line)
     if (!isSensitive) {
       this.suggestibleLines.addItem(line)

@@ -10,3 +10,8 @@ export function countDigits(text: string): number {
 export function isSensitiveLine(line: string): boolean {
   return countDigits(line) >= MIN_SENSITIVE_DIGIT_COUNT
 }
+
+/** Reports whether `sentence` has digits, but too few to be sensitive on its own. */
+export function isPossibleCodeFragment(sentence: string): boolean {
+  return countDigits(sentence) > 0 && !isSensitiveLine(sentence)
+}

@@ -10,10 +10,24 @@ export interface SourceSettings {
   maxLineCount: number
   /** The weight of the source's word frequencies, where the model has weight 1. */
   frequencyWeight: number
+  /** False for text that the user saved in order to say it again. */
+  omitsSensitiveLines: boolean
 }
 
 export const SOURCE_SETTINGS: Record<UserTextSource, SourceSettings> = {
-  phrases: { maxLineCount: 10_000, frequencyWeight: 0.04 },
-  transcript: { maxLineCount: 2000, frequencyWeight: 0.06 },
-  history: { maxLineCount: MAX_INDEXED_HISTORY_LINES, frequencyWeight: 0.06 },
+  phrases: {
+    maxLineCount: 10_000,
+    frequencyWeight: 0.04,
+    omitsSensitiveLines: false,
+  },
+  transcript: {
+    maxLineCount: 2000,
+    frequencyWeight: 0.06,
+    omitsSensitiveLines: true,
+  },
+  history: {
+    maxLineCount: MAX_INDEXED_HISTORY_LINES,
+    frequencyWeight: 0.06,
+    omitsSensitiveLines: true,
+  },
 }

@@ -105,10 +105,19 @@ describe('a line with three or more digits', () => {
     }
   )
 
-  it.each(SOURCES)('is not suggested from %s', async (source) => {
-    await setLines(['My PIN is 482'], source)
+  it.each(['transcript', 'history'])(
+    'is not suggested from %s',
+    async (source) => {
+      await setLines(['My PIN is 482'], source)
 
-    expect(getSuggestions('My').line).toBeNull()
+      expect(getSuggestions('My').line).toBeNull()
+    }
+  )
+
+  it('is suggested when the user saved it as a phrase', async () => {
+    await setLines(['My address is 118 Alder Road'], 'phrases')
+
+    expect(getSuggestions('My add').line).toBe('My address is 118 Alder Road')
   })
 
   it('still supplies its other words', async () => {
