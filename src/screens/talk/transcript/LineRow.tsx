@@ -10,7 +10,7 @@ import { SECTION_GAP } from '../getTalkLayout'
 import { useIsLargeFontScale } from '../useFontScale'
 import { useSpeakLine } from '../useSpeakLine'
 import { getLineText } from './getLineText'
-import { LineCaption } from './LineCaption'
+import { LineCaption, LineStatusIcon } from './LineCaption'
 import { LineText } from './LineText'
 import { getExcerpt } from './textPages'
 
