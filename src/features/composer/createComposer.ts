@@ -1,3 +1,4 @@
+import type { i18n as I18n } from 'i18next'
 import type { StoreApi } from 'zustand/vanilla'
 import type { Calls } from '@/features/calls/createCalls'
 import type { Suggestions } from '@/features/prediction'
@@ -45,6 +46,7 @@ export interface Composer extends Pick<
 interface ComposerDependencies extends SuggesterDependencies {
   services: Pick<Services, 'device' | 'haptics'>
   calls: Calls
+  i18n: I18n
 }
 
 export function createComposer(dependencies: ComposerDependencies): Composer {
