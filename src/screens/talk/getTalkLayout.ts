@@ -2,14 +2,16 @@ import { sizes, spacing, typography } from '@/components/theme/tokens'
 
 export const SECTION_GAP = spacing.xs
 export const COMPOSER_BUTTON_SIZE = 48
-export const SIDE_COLUMN_WIDTH = 284
+export const SIDE_COLUMN_WIDTH = 302
 
-/** These sizes are for a font scale of 1. */
+/** These widths are for a font scale of 1. */
 const MIN_QUICK_REPLY_ROW_WIDTH = 280
 const SINGLE_LINE_MESSAGE_WIDTH = 350
-const MIN_SINGLE_COLUMN_HEIGHT = 260
 
+/** Together, these select a phone in landscape. */
 const MIN_TWO_COLUMN_WIDTH = 540
+const MAX_TWO_COLUMN_HEIGHT = 380
+
 const MAX_INPUT_LINE_COUNT = 5
 
 interface LayoutConstraints {
@@ -78,6 +80,8 @@ function getFreeHeights(
       (options.hasSideColumn ? SIDE_COLUMN_WIDTH : width)
   )
   const rowHeight = getRowHeight(fontScale)
+  const lineCardHeight =
+    getTextHeight('speech') + getTextHeight('caption') + spacing.lg
 
   const sideHeights = {
     banner: options.hasBannerCaption
@@ -95,8 +99,9 @@ function getFreeHeights(
     strip: rowHeight,
   }
   const mainHeights = {
-    transcript:
-      getTextHeight('speech', 2) + getTextHeight('caption') + spacing.lg,
+    transcript: options.hasSideColumn
+      ? 2 * lineCardHeight
+      : lineCardHeight + getTextHeight('speech'),
     composer:
       Math.max(getTextHeight('speech'), COMPOSER_BUTTON_SIZE) +
       spacing.md +
@@ -125,7 +130,7 @@ function fitOptions(
     hasQuickReplyRow: shortcutsWidth >= MIN_QUICK_REPLY_ROW_WIDTH * fontScale,
     hasSuggestions: areSuggestionsEnabled,
     hasWarningRow: true,
-    hasCompactLines: hasSideColumn,
+    hasCompactLines: false,
   }
   for (const [column, reduction] of REDUCTIONS) {
     if (getFreeHeights(options, constraints)[column] < 0)
@@ -137,8 +142,7 @@ function fitOptions(
 export function getTalkLayout(constraints: LayoutConstraints): TalkLayout {
   const { width, height, fontScale } = constraints
   const hasSideColumn =
-    width >= MIN_TWO_COLUMN_WIDTH &&
-    height < MIN_SINGLE_COLUMN_HEIGHT * fontScale
+    width >= MIN_TWO_COLUMN_WIDTH && height <= MAX_TWO_COLUMN_HEIGHT
   const options = fitOptions(constraints, hasSideColumn)
   const extraLineCount = Math.round(
     Math.max(0, getFreeHeights(options, constraints).main) /

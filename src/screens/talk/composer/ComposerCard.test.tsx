@@ -89,6 +89,14 @@ describe('Enter', () => {
 })
 
 describe('the draft', () => {
+  it('omits the character that iOS inserts for the Escape key', async () => {
+    await renderApp()
+
+    emitNativeEdit('I need\u001B', 7, 1000)
+
+    expect(getDraftInput().props.value).toBe('I need')
+  })
+
   it('survives a rotation and a change of tab', async () => {
     await renderApp()
     await fillDraft('My address is')

@@ -125,3 +125,30 @@ describe('speech text', () => {
     expect(screen.getByTestId('spoken-word')).toHaveTextContent('and')
   })
 })
+
+describe('above a landscape keyboard', () => {
+  async function renderCompactLine() {
+    const { services } = await renderApp()
+    fireEvent(screen.getByTestId('talk-content'), 'layout', {
+      nativeEvent: { layout: { width: 616, height: 165 } },
+    })
+    await sendLine('Hello')
+    return services
+  }
+
+  it('shows the state of a line as a labelled icon', async () => {
+    await renderCompactLine()
+
+    await pressButton('Stop')
+
+    expect(screen.getByRole('img', { name: 'Stopped' })).toBeOnTheScreen()
+  })
+
+  it('still says why a line failed', async () => {
+    const services = await renderCompactLine()
+
+    await act(async () => services.speechSynthesizer.emitError())
+
+    expect(screen.getByText(/^Failed\. /)).toBeOnTheScreen()
+  })
+})
