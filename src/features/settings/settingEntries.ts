@@ -1,3 +1,4 @@
+import { v5 as createNameUuid } from 'uuid'
 import { z, type ZodType } from 'zod'
 import { normalizeWord } from './normalizeWord'
 import {
@@ -10,6 +11,7 @@ import {
 } from './settingsSchema'
 
 const PRONUNCIATION_KEY_PREFIX = 'pronunciation:'
+const PRONUNCIATION_UUID_NAMESPACE = 'dd82702a-d7f7-42c4-8777-24251705bfaa'
 
 export const settingEntrySchema = z.object({
   value: z.unknown(),
@@ -24,8 +26,10 @@ export const settingEntrySchema = z.object({
 export type SettingEntry = z.infer<typeof settingEntrySchema>
 export type SettingEntries = ReadonlyMap<string, SettingEntry>
 
+/** Hashes `word`, because the key remains as a tombstone after a deletion. */
 export function getPronunciationKey(word: string): string {
-  return PRONUNCIATION_KEY_PREFIX + normalizeWord(word)
+  const id = createNameUuid(normalizeWord(word), PRONUNCIATION_UUID_NAMESPACE)
+  return PRONUNCIATION_KEY_PREFIX + id
 }
 
 export function isPronunciationKey(key: string): boolean {

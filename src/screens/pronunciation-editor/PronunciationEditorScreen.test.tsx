@@ -34,6 +34,14 @@ it('applies a new pronunciation to speech after a restart', async () => {
   expect(app.services.speechSynthesizer.spokenTexts).toEqual(['Ask Shiv-awn.'])
 })
 
+it('removes an unpaired surrogate from a pasted word', async () => {
+  await fillEditor('Add a word', 'Siobhan\ud83d', 'Shiv-awn')
+
+  await pressButton('Save')
+
+  expect(getListedWords()).toContain('Siobhan')
+})
+
 it('previews the spoken text without applying saved entries to it', async () => {
   const { services } = await fillEditor('Add a word', 'NB', 'Niamh Byrne')
 

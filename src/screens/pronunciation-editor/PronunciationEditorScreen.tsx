@@ -2,11 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod'
 import { useState, type ReactElement } from 'react'
 import { FormProvider, useForm } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { z } from 'zod'
 import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormScreen } from '@/components/FormScreen'
 import { Notice } from '@/components/Notice'
 import { useModal } from '@/components/useModal'
+import { sanitizedTextSchema } from '@/features/library/textSchemas'
 import type { Settings } from '@/features/settings/createSettings'
 import { normalizeWord } from '@/features/settings/normalizeWord'
 import {
@@ -20,6 +22,11 @@ import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'
 import { PronunciationFields } from './PronunciationFields'
 
 const EMPTY_ENTRY: Pronunciation = { word: '', spokenText: '' }
+
+const pronunciationFormSchema = z.object({
+  word: sanitizedTextSchema.pipe(pronunciationSchema.shape.word),
+  spokenText: sanitizedTextSchema.pipe(pronunciationSchema.shape.spokenText),
+})
 
 interface Conflict {
   input: Pronunciation
@@ -49,7 +56,7 @@ export function PronunciationEditorScreen({
   )
   const isNewEntry = initialEntry === EMPTY_ENTRY
   const form = useForm({
-    resolver: zodResolver(pronunciationSchema),
+    resolver: zodResolver(pronunciationFormSchema),
     defaultValues: initialEntry,
     mode: 'onChange',
   })

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useFormContext, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
+import { sanitizeText } from '@/features/library/textSchemas'
 import {
   MAX_PRONUNCIATION_LENGTH,
   type Pronunciation,
@@ -25,7 +26,7 @@ export function PronunciationFields({
 }: PronunciationFieldsProps): ReactElement {
   const { t } = useTranslation()
   const { control, setFocus } = useFormContext<Pronunciation>()
-  const spokenText = useWatch({ control, name: 'spokenText' }).trim()
+  const spokenText = sanitizeText(useWatch({ control, name: 'spokenText' }))
 
   return (
     <>

@@ -6,7 +6,6 @@ import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { PlayButton } from '@/components/PlayButton'
 import { spacing } from '@/components/theme/tokens'
-import { getPronunciationKey } from '@/features/settings/settingEntries'
 import type { Pronunciation } from '@/features/settings/settingsSchema'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { usePreview } from '@/screens/shared/usePreview'
@@ -23,7 +22,7 @@ export const PronunciationRow = memo(function PronunciationRow({
   const { t } = useTranslation()
   const navigation = useNavigation()
   const { playback } = useRuntime()
-  const sourceId = getPronunciationKey(word)
+  const sourceId = `pronunciation:${word}`
   const { canPreview, isPlaying, togglePreview } = usePreview(sourceId, () =>
     playback.previewContent({ kind: 'typed', text: word }, sourceId)
   )
