@@ -59,6 +59,14 @@ test('list', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('voices-in-call')
 })
 
+test('save error', async ({ page, openApp, captureScreenshot }) => {
+  const app = await openApp()
+  await openVoices(page)
+  await app.evaluate(({ disk }) => disk.setState({ isFull: true }))
+  await clickButton(page, 'Increase Speed')
+  await captureScreenshot('voices-save-error')
+})
+
 test('android', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ platform: 'android' })
   await openVoices(page)

@@ -1,5 +1,6 @@
 import { createStore, type StoreApi } from 'zustand/vanilla'
 import type { KeyValueStorage } from '@/services/key-value-storage/KeyValueStorage'
+import { StorageFullError } from '@/services/StorageFullError'
 import { createMutex } from '@/utils/createMutex'
 import { getNextTimestamp } from '@/utils/getNextTimestamp'
 import { createEmitter, type Unsubscribe } from '@/utils/subscriptions'
@@ -22,13 +23,13 @@ import { readSettingEntries, writeSettingEntries } from './settingsStorage'
 
 export interface SettingsState extends SettingValues {
   pronunciations: Pronunciation[]
-  /** True while a change is in effect but could not be stored. */
-  hasSaveError: boolean
+  /** Set while a change is in effect but could not be stored. */
+  saveFailure: 'storageFull' | 'unknown' | null
 }
 
 export interface Settings {
   store: StoreApi<SettingsState>
-  /** Never rejects: what cannot be read keeps its default. */
+  /** Never rejects. A failed read keeps the default, and the next edit retries it. */
   loadSettings: () => Promise<void>
   /** Takes effect at once; storage follows in the background. */
   updateSettings: (values: Partial<SettingValues>) => void
@@ -53,12 +54,13 @@ export function createSettings(storage: KeyValueStorage): Settings {
   const store = createStore<SettingsState>(() => ({
     ...DEFAULT_SETTINGS,
     pronunciations: [],
-    hasSaveError: false,
+    saveFailure: null,
   }))
   const entries = new Map<string, SettingEntry>()
   const storedEntries = new WeakSet<SettingEntry>()
   const syncedEdits = createEmitter()
   const runExclusive = createMutex()
+  let shouldReload = false
 
   function applyEntries(changedEntries: SettingEntries): void {
     if (changedEntries.size === 0) return
@@ -69,6 +71,13 @@ export function createSettings(storage: KeyValueStorage): Settings {
     store.setState({ ...getSettingValues(entries), pronunciations })
   }
 
+  async function loadSettings(): Promise<void> {
+    const stored = await readSettingEntries(storage)
+    shouldReload = stored.hasReadError
+    for (const entry of stored.entries.values()) storedEntries.add(entry)
+    applyEntries(selectNewerEntries(stored.entries, entries))
+  }
+
   function flushChanges(): Promise<void> {
     return runExclusive(async () => {
       const pendingEntries = new Map(
@@ -77,9 +86,12 @@ export function createSettings(storage: KeyValueStorage): Settings {
       try {
         await writeSettingEntries(storage, pendingEntries)
         for (const entry of pendingEntries.values()) storedEntries.add(entry)
-        store.setState({ hasSaveError: false })
-      } catch {
-        store.setState({ hasSaveError: true })
+        store.setState({ saveFailure: null })
+      } catch (error) {
+        const isStorageFull = error instanceof StorageFullError
+        store.setState({
+          saveFailure: isStorageFull ? 'storageFull' : 'unknown',
+        })
       }
     })
   }
@@ -93,16 +105,13 @@ export function createSettings(storage: KeyValueStorage): Settings {
     )
     applyEntries(editedEntries)
     void flushChanges()
+    if (shouldReload) void loadSettings()
     if (selectSyncedEntries(editedEntries).size > 0) syncedEdits.emit()
   }
 
   return {
     store,
-    loadSettings: async () => {
-      const loadedEntries = await readSettingEntries(storage)
-      for (const entry of loadedEntries.values()) storedEntries.add(entry)
-      applyEntries(selectNewerEntries(loadedEntries, entries))
-    },
+    loadSettings,
     updateSettings: editValues,
     savePronunciation: (pronunciation) =>
       editValues({ [getPronunciationKey(pronunciation.word)]: pronunciation }),

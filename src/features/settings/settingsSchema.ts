@@ -47,7 +47,7 @@ export type SettingName = keyof SettingValues
 
 export const DEFAULT_SETTINGS: SettingValues = settingsSchema.parse({})
 
-/** These never leave the device. */
+/** These are never synced. */
 export const DEVICE_SETTING_NAMES: readonly string[] = [
   'syncEnabled',
   'keepHistory',

@@ -8,13 +8,21 @@ import {
 
 const STORAGE_KEY_PREFIX = 'setting:'
 
+interface StoredSettings {
+  entries: SettingEntries
+  /** True if a storage call rejected, so that another read may return more. */
+  hasReadError: boolean
+}
+
 /** Each entry has its own storage key, so an unreadable one omits only itself. */
 export async function readSettingEntries(
   storage: KeyValueStorage
-): Promise<SettingEntries> {
+): Promise<StoredSettings> {
   const entries = new Map<string, SettingEntry>()
-  const storageKeys = await storage.getAllKeys().catch(() => [])
-  await Promise.allSettled(
+  const storageKeys = await storage.getAllKeys().catch(() => null)
+  if (!storageKeys) return { entries, hasReadError: true }
+
+  const results = await Promise.allSettled(
     storageKeys
       .filter((storageKey) => storageKey.startsWith(STORAGE_KEY_PREFIX))
       .map(async (storageKey) => {
@@ -26,7 +34,8 @@ export async function readSettingEntries(
           entries.set(storageKey.slice(STORAGE_KEY_PREFIX.length), entry)
       })
   )
-  return entries
+  const hasReadError = results.some(({ status }) => status === 'rejected')
+  return { entries, hasReadError }
 }
 
 export async function writeSettingEntries(

@@ -68,10 +68,10 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isPremium = useIsPremium()
-  const hasSaveError = useSetting('hasSaveError')
+  const saveFailure = useSetting('saveFailure')
 
   return (
-    <ScrollScreen variant="tab" footer={hasSaveError && <SaveErrorNotice />}>
+    <ScrollScreen variant="tab" footer={saveFailure && <SaveErrorNotice />}>
       <View style={styles.header}>
         <ScreenTitle title={t('common.tabs.settings')} />
         <SyncPausedNotice />

@@ -2,16 +2,19 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { AnnouncedNotice } from './AnnouncedNotice'
+import { useSetting } from './useSetting'
 
-/** Render it while `hasSaveError` is set, outside the scrolling content. */
-export function SaveErrorNotice(): ReactElement {
+/** Says why a setting was not stored. Render it outside the scrolling content. */
+export function SaveErrorNotice(): ReactElement | null {
   const { t } = useTranslation()
   const { settings } = useRuntime()
+  const saveFailure = useSetting('saveFailure')
 
+  if (!saveFailure) return null
   return (
     <AnnouncedNotice
       tone="danger"
-      message={t('settings.saveError')}
+      message={t(`settings.saveFailures.${saveFailure}`)}
       action={{
         label: t('common.retry'),
         onPress: () => void settings.flushChanges(),

@@ -18,7 +18,6 @@ import { TypingHeader } from './TypingHeader'
 export function TypingScreen(): ReactElement {
   const { t } = useTranslation()
   const { settings } = useRuntime()
-  const hasSaveError = useSetting('hasSaveError')
   const pronunciations = useSetting('pronunciations')
   const sortedPronunciations = useMemo(
     () => sortPronunciations(pronunciations),
@@ -47,7 +46,7 @@ export function TypingScreen(): ReactElement {
       />
       <View style={styles.notices}>
         <PlaybackFailureNotice />
-        {hasSaveError && <SaveErrorNotice />}
+        <SaveErrorNotice />
       </View>
       <ConfirmDialog
         modal={deleteDialog}

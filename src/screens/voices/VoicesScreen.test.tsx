@@ -103,6 +103,15 @@ describe('speech settings', () => {
     })
   })
 
+  it('reports a full disk', async () => {
+    const { services } = await renderVoices()
+    services.disk.setState({ isFull: true })
+
+    await pressButton('Increase Speed')
+
+    expect(screen.getByText(/^Your phone is full/)).toBeOnTheScreen()
+  })
+
   it('warns at volume zero', async () => {
     await renderVoices({ settings: { volume: 0.1 } })
 

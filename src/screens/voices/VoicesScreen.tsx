@@ -10,7 +10,6 @@ import { spacing } from '@/components/theme/tokens'
 import { useModal } from '@/components/useModal'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SaveErrorNotice } from '@/screens/shared/SaveErrorNotice'
-import { useSetting } from '@/screens/shared/useSetting'
 import { FallbackNotice } from './FallbackNotice'
 import { LanguageFilter } from './LanguageFilter'
 import { MoreVoicesSheet } from './MoreVoicesSheet'
@@ -23,7 +22,6 @@ export function VoicesScreen(): ReactElement {
   const { t } = useTranslation()
   const { voices } = useRuntime()
   const catalog = useVoiceCatalog()
-  const hasSaveError = useSetting('hasSaveError')
   const moreVoicesSheet = useModal()
   const defaultOption = useMemo(
     () => ({
@@ -72,7 +70,7 @@ export function VoicesScreen(): ReactElement {
           </RowGroup>
         }
       />
-      {hasSaveError && <SaveErrorNotice />}
+      <SaveErrorNotice />
       <MoreVoicesSheet modal={moreVoicesSheet} />
     </Screen>
   )
