@@ -3,7 +3,7 @@ import {
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
 import { expect, test } from './support/fixtures'
-import { clickButton, openLibrary } from './support/libraryActions'
+import { clickButton, dragRow, openLibrary } from './support/libraryActions'
 
 const getPaywallButton = (page) =>
   page.getByRole('button', { name: /^Restore/ })
@@ -88,11 +88,8 @@ test('keeps the search focused on a short screen', async ({
 test('deletes a swiped row after a confirmation', async ({ page, openApp }) => {
   await openApp({ phrases: [{ text: 'Good morning' }] })
   await openLibrary(page)
-  const { y } = await page.getByLabel('Play Good morning').boundingBox()
 
-  await page.mouse.move(270, y + 20)
-  await page.mouse.down()
-  await page.mouse.move(90, y + 20, { steps: 12 })
+  await dragRow(page, 'Good morning')
   await page.mouse.up()
   await clickButton(page, 'Delete')
 

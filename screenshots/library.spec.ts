@@ -2,7 +2,11 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
-import { clickButton, openLibrary } from '../e2e/support/libraryActions'
+import {
+  clickButton,
+  dragRow,
+  openLibrary,
+} from '../e2e/support/libraryActions'
 import { test } from './support/fixtures'
 
 test('lists', async ({ page, openApp, captureScreenshot }) => {
@@ -16,6 +20,15 @@ test('lists', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('library-recordings')
   await clickButton(page, 'Order of favourites')
   await captureScreenshot('library-favourites')
+})
+
+test('swipe', async ({ page, openApp, captureScreenshot }) => {
+  await openApp(SAMPLE_LIBRARY)
+  await openLibrary(page)
+  await dragRow(page, 'My name')
+  await captureScreenshot('library-swipe')
+  await page.mouse.up()
+  await captureScreenshot('library-delete')
 })
 
 test('empty lists', async ({ page, openApp, captureScreenshot }) => {

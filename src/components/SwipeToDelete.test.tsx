@@ -1,21 +1,22 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native'
+import { act, render, screen } from '@testing-library/react-native'
 import { I18nextProvider } from 'react-i18next'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from 'react-native-gesture-handler'
 import { createI18n } from '@/i18n/createI18n'
 import { AppText } from './AppText'
 import { SwipeToDelete } from './SwipeToDelete'
 
 const i18n = createI18n(['en'])
 
-function SwipeableRow({ itemId, onDelete }) {
+jest.useFakeTimers()
+
+function SwipeableRow(props) {
   return (
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18n}>
-        <SwipeToDelete
-          itemId={itemId}
-          onDelete={onDelete}
-          onThresholdReached={jest.fn()}
-        >
+        <SwipeToDelete {...props}>
           <AppText>Address</AppText>
         </SwipeToDelete>
       </I18nextProvider>
@@ -23,42 +24,48 @@ function SwipeableRow({ itemId, onDelete }) {
   )
 }
 
-function startSwipe() {
-  fireEvent(screen.getByText('Address'), 'swipeableOpenStartDrag')
+async function emitGestureEvent(callbackName, event) {
+  const { gesture } = screen.UNSAFE_getByType(GestureDetector).props
+  gesture.config[callbackName](event)
+  await act(() => jest.advanceTimersByTimeAsync(500))
 }
 
-function releasePastThreshold() {
-  fireEvent(screen.getByText('Address'), 'swipeableWillOpen')
-  act(() => jest.runAllTimers())
+async function startSwipe(...translations) {
+  const callbacks = { onDelete: jest.fn(), onThresholdReached: jest.fn() }
+  render(<SwipeableRow itemId="first" {...callbacks} />)
+  await emitGestureEvent('onActivate')
+  for (const translationX of translations) {
+    await emitGestureEvent('onUpdate', { translationX })
+  }
+  return callbacks
 }
 
-beforeEach(() => {
-  jest.useFakeTimers()
+it.each([
+  [-80, false, 1],
+  [-60, false, 0],
+  [-80, true, 0],
+])(
+  'at offset %d with canceled=%s, calls onDelete %d times',
+  async (translationX, canceled, expectedCount) => {
+    const { onDelete } = await startSwipe(translationX)
+
+    await emitGestureEvent('onDeactivate', { canceled })
+
+    expect(onDelete).toHaveBeenCalledTimes(expectedCount)
+  }
+)
+
+it('reports the threshold once for each crossing', async () => {
+  const { onThresholdReached } = await startSwipe(-80, -90, -40, -80)
+
+  expect(onThresholdReached).toHaveBeenCalledTimes(2)
 })
 
-afterEach(() => {
-  jest.useRealTimers()
-})
+it('discards the swipe when the row is recycled for another item', async () => {
+  const callbacks = await startSwipe(-80)
 
-describe('SwipeToDelete', () => {
-  it('calls onDelete on release past the threshold', () => {
-    const onDelete = jest.fn()
-    render(<SwipeableRow itemId="first" onDelete={onDelete} />)
+  screen.rerender(<SwipeableRow itemId="second" {...callbacks} />)
+  await emitGestureEvent('onDeactivate', { canceled: false })
 
-    startSwipe()
-    releasePastThreshold()
-
-    expect(onDelete).toHaveBeenCalledTimes(1)
-  })
-
-  it('discards the swipe when the row is recycled for another item', () => {
-    const onDelete = jest.fn()
-    render(<SwipeableRow itemId="first" onDelete={onDelete} />)
-
-    startSwipe()
-    screen.rerender(<SwipeableRow itemId="second" onDelete={onDelete} />)
-    releasePastThreshold()
-
-    expect(onDelete).not.toHaveBeenCalled()
-  })
+  expect(callbacks.onDelete).not.toHaveBeenCalled()
 })

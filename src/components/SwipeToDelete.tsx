@@ -1,27 +1,16 @@
-import {
-  useLayoutEffect,
-  useRef,
-  type ReactElement,
-  type ReactNode,
-} from 'react'
+import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import ReanimatedSwipeable, {
-  type SwipeableMethods,
-} from 'react-native-gesture-handler/ReanimatedSwipeable'
+import { StyleSheet, View } from 'react-native'
+import { GestureDetector } from 'react-native-gesture-handler'
 import Animated, {
-  useAnimatedReaction,
   useAnimatedStyle,
-  type SharedValue,
+  useSharedValue,
 } from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
 import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { spacing } from './theme/tokens'
-
-const DELETE_THRESHOLD = 72
-/** Larger than the default of 10, so that a tap with tremor stays a tap. */
-const DRAG_ACTIVATION_OFFSET = 24
+import { useSwipeGesture } from './useSwipeGesture'
 
 interface SwipeToDeleteProps {
   /** Identifies the item, so that a recycled row discards a swipe in progress. */
@@ -32,7 +21,11 @@ interface SwipeToDeleteProps {
   children: ReactNode
 }
 
-/** A gesture shortcut: the row must also offer an accessibility action. */
+/**
+ * A gesture shortcut: the row must also offer an accessibility action.
+ * `ReanimatedSwipeable` is too slow for recycled rows, as it reconfigures two
+ * gestures and renders six animated views on every render.
+ */
 export function SwipeToDelete({
   itemId,
   onDelete,
@@ -40,90 +33,64 @@ export function SwipeToDelete({
   children,
 }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles()
-  const swipeableRef = useRef<SwipeableMethods>(null)
+  const [isSwiping, setIsSwiping] = useState(false)
   const swipedItemIdRef = useRef<string>(null)
-
-  useLayoutEffect(() => {
-    if (swipedItemIdRef.current !== null) {
-      swipedItemIdRef.current = null
-      swipeableRef.current?.reset()
-    }
-  }, [itemId])
-
-  function handleRelease(): void {
-    swipeableRef.current?.close()
-    if (swipedItemIdRef.current === itemId) {
-      onDelete()
-    }
-  }
+  const offsetX = useSharedValue(0)
+  const offsetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateX: offsetX.get() }],
+  }))
+  const gesture = useSwipeGesture(offsetX, {
+    onStart: () => {
+      swipedItemIdRef.current = itemId
+      setIsSwiping(true)
+    },
+    onThresholdReached,
+    onReleasePastThreshold: () => {
+      if (swipedItemIdRef.current === itemId) onDelete()
+    },
+    onEnd: () => setIsSwiping(false),
+  })
 
   return (
-    <ReanimatedSwipeable
-      ref={swipeableRef}
-      rightThreshold={DELETE_THRESHOLD}
-      dragOffsetFromLeft={DRAG_ACTIVATION_OFFSET}
-      dragOffsetFromRight={-DRAG_ACTIVATION_OFFSET}
-      overshootRight={false}
-      onSwipeableOpenStartDrag={() => {
-        swipedItemIdRef.current = itemId
-      }}
-      onSwipeableWillOpen={handleRelease}
-      renderRightActions={(_progress, translation) => (
-        <DeleteAction
-          translation={translation}
-          onThresholdReached={onThresholdReached}
-        />
-      )}
-      childrenContainerStyle={styles.row}
-    >
-      {children}
-    </ReanimatedSwipeable>
+    <GestureDetector gesture={gesture} touchAction="pan-y">
+      <View collapsable={false} style={styles.container}>
+        {isSwiping && <DeleteAction />}
+        <Animated.View style={[styles.row, offsetStyle]}>
+          {children}
+        </Animated.View>
+      </View>
+    </GestureDetector>
   )
 }
 
-interface DeleteActionProps {
-  translation: SharedValue<number>
-  onThresholdReached: () => void
-}
-
-function DeleteAction({
-  translation,
-  onThresholdReached,
-}: DeleteActionProps): ReactElement {
+function DeleteAction(): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
 
-  useAnimatedReaction(
-    () => translation.get() < -DELETE_THRESHOLD,
-    (isPastThreshold, wasPastThreshold) => {
-      if (isPastThreshold && !wasPastThreshold) {
-        scheduleOnRN(onThresholdReached)
-      }
-    }
-  )
-  // At fractional row heights, the action would show at the closed row's edge.
-  const visibilityStyle = useAnimatedStyle(() => ({
-    opacity: translation.get() < 0 ? 1 : 0,
-  }))
-
   return (
-    <Animated.View aria-hidden style={[styles.action, visibilityStyle]}>
-      <Icon name="trash-2" color="onAccent" />
-      <AppText variant="small" color="onAccent">
-        {t('common.delete')}
-      </AppText>
-    </Animated.View>
+    <View aria-hidden style={styles.backdrop}>
+      <View style={styles.action}>
+        <Icon name="trash-2" color="onAccent" />
+        <AppText variant="small" color="onAccent">
+          {t('common.delete')}
+        </AppText>
+      </View>
+    </View>
   )
 }
 
 const useStyles = createThemedStyles((colors) => ({
+  container: { overflow: 'hidden' },
   row: { backgroundColor: colors.background },
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    backgroundColor: colors.danger,
+  },
   action: {
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xxs,
-    minWidth: 104,
-    paddingHorizontal: spacing.md,
-    backgroundColor: colors.danger,
+    paddingHorizontal: spacing.lg,
   },
 }))
