@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native'
 import { Button } from '@/components/Button'
 import { IconButton } from '@/components/IconButton'
 import { ScreenTitle } from '@/components/ScreenTitle'
-import { SearchField } from '@/components/SearchField'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { spacing } from '@/components/theme/tokens'
+import { LibrarySearchField } from './LibrarySearchField'
 import type { ItemCreation } from './useItemCreation'
 import type { LibraryFilter } from './useLibraryFilter'
 
@@ -55,15 +55,16 @@ export function LibraryHeader({
           { value: 'recording', label: t('library.recording.segment') },
         ]}
         value={filter.itemType}
-        onValueChange={filter.setItemType}
+        onValueChange={filter.showAllItems}
       />
       {filter.itemCount > 0 && (
         <View style={styles.searchRow}>
           <View style={styles.searchField}>
-            <SearchField
+            <LibrarySearchField
+              key={filter.resetCount}
               label={t(`library.${filter.itemType}.search`)}
-              value={filter.query}
-              onChangeText={filter.setQuery}
+              initialQuery={filter.query}
+              onQueryChange={filter.setQuery}
             />
           </View>
           <Button

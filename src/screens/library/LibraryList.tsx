@@ -17,6 +17,8 @@ import { LibraryRow, type RowActions } from './LibraryRow'
 
 // With the default, a new first row would be inserted above the visible area.
 const CONTENT_POSITION = { disabled: true }
+/** Below the default, because a search keystroke replaces every mounted row. */
+const DRAW_DISTANCE = 150
 
 interface LibraryListProps extends RowActions {
   items: readonly LibraryItem[]
@@ -76,6 +78,7 @@ export function LibraryList({
       ref={listRef}
       data={items}
       renderItem={renderItem}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={getItemKey}
       ItemSeparatorComponent={RowSeparator}
       ListHeaderComponent={header}

@@ -12,7 +12,7 @@ interface LibraryPlaceholderProps {
 
 /** Says why the list has no rows, and offers the next action. */
 export function LibraryPlaceholder({
-  filter: { status, itemType, itemCount, setQuery },
+  filter: { status, itemType, itemCount, showAllItems },
   onCreate,
 }: LibraryPlaceholderProps): ReactElement {
   const { t } = useTranslation()
@@ -29,7 +29,7 @@ export function LibraryPlaceholder({
           size="compact"
           variant="tinted"
           label={t('library.showAll')}
-          onPress={() => setQuery('')}
+          onPress={() => showAllItems(itemType)}
         />
       </EmptyState>
     )

@@ -73,6 +73,15 @@ it('says when nothing matches the search', async () => {
   expect(screen.getByText('No matching phrases')).toBeVisible()
 })
 
+it('clears the search field on Show all', async () => {
+  await renderLibrary(SAMPLE_LIBRARY)
+  await fillField('Search phrases', 'dentist')
+
+  await pressButton('Show all')
+
+  expect(screen.getByLabelText('Search phrases')).toHaveDisplayValue('')
+})
+
 it.each([
   [150, 'Stop Hello'],
   [600, 'Play Hello'],

@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect, useMemo, useState } from 'react'
+import { useCallback, useEffect, useMemo, useState } from 'react'
 import { useStore } from 'zustand'
 import type { LibraryState } from '@/features/library/createLibraryStorage'
 import type { ItemType, LibraryItem } from '@/features/library/LibraryItem'
@@ -16,7 +16,10 @@ export interface LibraryFilter {
   matchingItems: readonly LibraryItem[]
   /** Changes when the first of `matchingItems` should scroll into view. */
   scrollResetKey: unknown
-  setItemType: (itemType: ItemType) => void
+  /** Increases when the search field must be cleared. */
+  resetCount: number
+  /** Selects a segment and clears the search. */
+  showAllItems: (itemType: ItemType) => void
   setQuery: (query: string) => void
 }
 
@@ -34,17 +37,20 @@ export function useLibraryFilter(): LibraryFilter {
   const [selection, setSelection] = useState({
     itemType: 'phrase' as ItemType,
     query: '',
+    resetCount: 0,
   })
   const { itemType, query } = selection
   const status = useStore(library.store, (state) => state.status)
   const items = useStore(library.store, (state) => getItems(state, itemType))
+  const matchingItems = useMemo(() => searchItems(items, query), [items, query])
 
-  // The typed character is painted first; the rows follow.
-  const deferredQuery = useDeferredValue(query)
-  const matchingItems = useMemo(
-    () => searchItems(items, deferredQuery),
-    [items, deferredQuery]
-  )
+  const showAllItems = useCallback((nextType: ItemType) => {
+    setSelection(({ resetCount }) => ({
+      itemType: nextType,
+      query: '',
+      resetCount: resetCount + 1,
+    }))
+  }, [])
 
   useEffect(() => warmSearchCache(items), [items])
   useEffect(
@@ -52,19 +58,19 @@ export function useLibraryFilter(): LibraryFilter {
       library.subscribeToEdits((edit) => {
         if (edit.type !== 'itemSaved') return
         const { type, createdAt, updatedAt } = edit.item
-        if (createdAt === updatedAt) setSelection({ itemType: type, query: '' })
+        if (createdAt === updatedAt) showAllItems(type)
       }),
-    [library]
+    [library, showAllItems]
   )
 
   return {
+    ...selection,
     status,
-    itemType,
-    query,
     itemCount: items.length,
     matchingItems,
     scrollResetKey: selection,
-    setItemType: (nextType) => setSelection({ itemType: nextType, query: '' }),
-    setQuery: (nextQuery) => setSelection({ itemType, query: nextQuery }),
+    showAllItems,
+    setQuery: (nextQuery) =>
+      setSelection((current) => ({ ...current, query: nextQuery })),
   }
 }
