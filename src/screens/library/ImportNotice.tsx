@@ -11,6 +11,7 @@ import {
 import type { ImportFailure } from '@/features/recordings/import/ImportError'
 import { formatDuration } from '@/i18n/formatDuration'
 import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
+import { useIsPremium } from '@/screens/shared/useIsPremium'
 
 const SIZE_PRECISION_BYTES = 100_000
 
@@ -53,6 +54,7 @@ export function ImportNotice({
 }: ImportNoticeProps): ReactElement | null {
   const { t, i18n } = useTranslation()
   const navigation = useNavigation()
+  const isPremium = useIsPremium()
   if (!result || result.status === 'cancelled') return null
 
   if (result.status === 'imported') {
@@ -66,6 +68,7 @@ export function ImportNotice({
   }
   const { reason } = result.failure
   const isPlanLimit = reason === 'tooLong' || reason === 'limitExceeded'
+  if (isPlanLimit && isPremium) return null
   const upgradeAction = {
     label: t('library.getPremium'),
     onPress: () => navigation.navigate('Paywall'),

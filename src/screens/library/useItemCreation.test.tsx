@@ -63,6 +63,18 @@ describe('import', () => {
     expect(screen.getByLabelText('Play Zoë 100%')).toBeEnabled()
   })
 
+  it('withdraws a plan limit notice when Premium starts', async () => {
+    const { services } = await renderLibrary({}, 'Recordings')
+    services.filePicker.setNextFile({ name: 'memo.mp3', durationSec: 45 })
+    await pressButton('Import')
+    const upgradeButton = screen.getByRole('button', { name: 'Upgrade' })
+
+    services.billing.grantPremium()
+    await advanceTime(0)
+
+    expect(upgradeButton).not.toBeOnTheScreen()
+  })
+
   it.each([
     [/too large \(25 MB\)\. The limit is 20 MB/, { sizeBytes: 25_000_000 }],
     [/too large \(20\.1 MB\)/, { sizeBytes: 20_000_001 }],
