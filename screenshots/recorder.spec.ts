@@ -25,6 +25,20 @@ test('recording', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('library-unsaved-recording')
 })
 
+test('failed stop', async ({ page, openApp, captureScreenshot }) => {
+  await page.clock.install()
+  const app = await openApp()
+  await openRecorder(page)
+  await clickButton(page, 'Record')
+  await page.clock.runFor(3000)
+  await app.evaluate(({ disk }) => disk.setState({ isFull: true }))
+  await clickButton(page, 'Stop recording')
+  await captureScreenshot('recorder-stop-failed')
+  await app.evaluate(({ disk }) => disk.setState({ isFull: false }))
+  await clickButton(page, 'Retry')
+  await captureScreenshot('recorder-recovered')
+})
+
 test('unavailable', async ({ page, openApp, captureScreenshot }) => {
   const app = await openApp({ permissions: { microphonePermission: 'denied' } })
   await openRecorder(page)

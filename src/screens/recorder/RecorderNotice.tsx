@@ -37,7 +37,9 @@ export function RecorderNotice({
     return {
       tone: 'danger',
       message: t(
-        `recorder.failures.${isStorageFull ? 'storageFull' : operation}`
+        isStorageFull
+          ? `recorder.failures.storageFull.${operation}`
+          : `recorder.failures.${operation}`
       ),
       action: {
         label: t('common.retry'),

@@ -86,6 +86,16 @@ it('saves on a retry after the phone was full', async () => {
   expect(screen.getByLabelText('Play Recording 1')).toBeEnabled()
 })
 
+it('says that the clip is recoverable when the phone is full at stop', async () => {
+  const { services } = await openRecorder()
+  await pressButton('Record')
+  services.disk.setState({ isFull: true })
+
+  await pressButton('Stop recording')
+
+  expect(screen.getByText(/Free some space to recover/)).toBeVisible()
+})
+
 it('can keep the clip for later after a failed save', async () => {
   const services = await recordClip()
   services.disk.setState({ isFull: true })

@@ -93,6 +93,8 @@ export function RecorderScreen({
         <FormScreen
           footer={
             <SaveFooter
+              // In French, the usual word for Save also means Record.
+              label={t('recorder.save')}
               commit={commit}
               disabled={!isIdle || !draft?.durationSec}
               onSave={saveRecording}

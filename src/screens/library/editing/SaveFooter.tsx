@@ -10,6 +10,7 @@ import {
 interface SaveFooterProps {
   commit: EditorCommit
   onSave: () => Promise<void>
+  label?: string
   disabled?: boolean
   failureAction?: WriteFailureNoticeProps['action']
 }
@@ -17,6 +18,7 @@ interface SaveFooterProps {
 export function SaveFooter({
   commit,
   onSave,
+  label,
   disabled,
   failureAction,
 }: SaveFooterProps): ReactElement {
@@ -26,7 +28,7 @@ export function SaveFooter({
     <>
       <WriteFailureNotice write={commit} action={failureAction} />
       <Button
-        label={t('common.save')}
+        label={label ?? t('common.save')}
         disabled={disabled}
         isLoading={commit.isCommitting}
         onPress={() => void onSave()}
