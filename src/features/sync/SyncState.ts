@@ -26,7 +26,7 @@ export type TransferFailure =
 export type ItemFailure = RejectionCode | TransferFailure
 
 export interface SyncState {
-  /** The user has Premium and has switched sync on. */
+  /** The build has a server, and the user has Premium and has switched sync on. */
   isEnabled: boolean
   isOnline: boolean
   /** No cycle has ended since launch, enabling or consent. */

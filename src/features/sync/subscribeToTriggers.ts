@@ -22,7 +22,8 @@ export function subscribeToTriggers(
 
   function updateEnabled(): void {
     setEnabled(
-      premium.store.getState().isPremium &&
+      services.httpTransport.isConfigured &&
+        premium.store.getState().isPremium &&
         settings.store.getState().syncEnabled
     )
   }

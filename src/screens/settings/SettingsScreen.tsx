@@ -68,6 +68,7 @@ export function SettingsScreen(): ReactElement {
   const { t } = useTranslation()
   const navigation = useNavigation()
   const isPremium = useIsPremium()
+  const canSync = useRuntime().services.httpTransport.isConfigured
   const saveFailure = useSetting('saveFailure')
 
   return (
@@ -80,7 +81,7 @@ export function SettingsScreen(): ReactElement {
       <CallsSection />
       <Section title={t('settings.data')}>
         <RowGroup>
-          <CloudSyncRows />
+          {canSync && <CloudSyncRows />}
           <KeepHistoryRow />
           <RestorePurchasesRow />
           <ManageSubscriptionRow />
