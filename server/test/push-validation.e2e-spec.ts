@@ -30,6 +30,8 @@ describe('POST /sync with an invalid record', () => {
     ['phrases', 'sortIndex', 'over 32 bits', 2 ** 31],
     ['phrases', 'sortIndex', 'fractional', 0.5],
     ['phrases', 'updatedAt', 'in the year 0000', '0000-01-01T00:00:00.000Z'],
+    ['phrases', 'updatedAt', 'after 9999 in UTC', '9999-12-31T23:00:00-02:00'],
+    ['phrases', 'updatedAt', 'not a timestamp', 'yesterday'],
     ['phrases', 'updatedAt', 'in microseconds', '2026-03-01T10:00:00.000001Z'],
     ['phrases', 'deleted', 'a number', 0],
     ['recordings', 'title', 'empty', ''],
@@ -110,6 +112,22 @@ describe('POST /sync with an invalid record', () => {
       .expect(400)
 
     expect(response.text).not.toContain('secret')
+  })
+})
+
+describe('POST /sync with a UTC offset', () => {
+  it.each([
+    '2026-03-01T10:00:00+00:00',
+    '2026-03-01T15:30:00+05:30',
+    '2026-03-02T09:00:00+23:00',
+  ])('stores %s in UTC', async (updatedAt) => {
+    await context.client
+      .pushChanges({ phrases: [createPhrase({ updatedAt })] })
+      .expect(200)
+
+    expect((await context.client.pullPage()).phrases).toMatchObject([
+      { updatedAt: '2026-03-01T10:00:00.000Z' },
+    ])
   })
 })
 

@@ -7,22 +7,39 @@ const AUDIO_FORMATS = ['m4a', 'mp3', 'wav', 'aac'] as const
 /** Lower case, as PostgreSQL returns it, so that ids compare equal as strings. */
 export const recordIdSchema = z.uuid().toLowerCase()
 
+/** Accepts any UTC offset, and outputs UTC. */
 export const timestampSchema = z.iso
-  .datetime()
-  .refine((value) => !value.startsWith('0000'), 'Year must be 0001 or later')
+  .datetime({ offset: true, abort: true })
   .refine(
     (value) => !/\.\d{4}/.test(value),
     'Precision must not exceed milliseconds'
   )
-
-// PostgreSQL's text type can store neither of these.
-const textSchema = z
-  .string()
-  .refine((value) => !value.includes('\0'), 'Must not contain U+0000')
-  .refine(
-    (value) => value.isWellFormed(),
-    'Must not contain an unpaired surrogate'
+  .overwrite((value) =>
+    value.endsWith('Z') ? value : new Date(value).toISOString()
   )
+  .refine(
+    (value) => /^(?!0000)\d{4}-/.test(value),
+    'UTC year must be from 0001 to 9999'
+  )
+
+/**
+ * `maxLength` counts UTF-16 code units, as the app does; zod's `max` counts code points.
+ * PostgreSQL's text type can store neither U+0000 nor an unpaired surrogate.
+ */
+function createTextSchema(maxLength: number): z.ZodString {
+  return z
+    .string()
+    .refine(
+      (value) => value.length <= maxLength,
+      `Length must not exceed ${maxLength} UTF-16 code units`
+    )
+    .refine((value) => !value.includes('\0'), 'Must not contain U+0000')
+    .refine(
+      (value) => value.isWellFormed(),
+      'Must not contain an unpaired surrogate'
+    )
+    .meta({ maxLength })
+}
 
 const commonFields = {
   id: recordIdSchema,
@@ -37,16 +54,16 @@ const commonFields = {
 const phraseRecordSchema = z
   .object({
     ...commonFields,
-    label: textSchema.max(80).nullable(),
-    text: textSchema.min(1).max(2000),
-    voiceId: textSchema.max(256).nullable(),
+    label: createTextSchema(80).nullable(),
+    text: createTextSchema(2000).min(1),
+    voiceId: createTextSchema(256).nullable(),
   })
   .meta({ id: 'PhraseRecord' })
 
 const recordingRecordSchema = z
   .object({
     ...commonFields,
-    title: textSchema.min(1).max(80),
+    title: createTextSchema(80).min(1),
     durationSec: z.number().nonnegative(),
     source: z.enum(RECORDING_SOURCES).meta({ id: 'RecordingSource' }),
     audioFormat: z.enum(AUDIO_FORMATS).meta({ id: 'AudioFormat' }),

@@ -9,11 +9,12 @@ import {
   pushRequestSchema,
 } from './sync.schemas.js'
 
-const batchSchema = z.object({
-  phrases: z.array(z.unknown()),
-  recordings: z.array(z.unknown()),
-})
-const identifiedRecordSchema = z.object({ id: z.string() })
+// Uncompiled, validation takes more CPU time than any other step of a large push.
+const requestSchema = z.compile(pushRequestSchema, { strict: true })
+const batchSchema = z.compile(
+  z.object({ phrases: z.array(z.unknown()), recordings: z.array(z.unknown()) })
+)
+const identifiedRecordSchema = z.compile(z.object({ id: z.string() }))
 
 type Batch = z.infer<typeof batchSchema>
 
@@ -28,7 +29,7 @@ interface RecordIssue {
 export class PushRequestPipe implements PipeTransform<unknown, PushRequest> {
   transform(body: unknown): PushRequest {
     const batch = parseBatch(body)
-    const result = pushRequestSchema.safeParse(batch)
+    const result = requestSchema.safeParse(batch)
     const issues = [
       ...(result.error?.issues ?? []),
       ...findDuplicateIds(batch, 'phrases'),
