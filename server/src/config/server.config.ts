@@ -26,6 +26,7 @@ const serverConfigSchema = z.object({
   MAX_MEDIA_BYTES: limitSchema.max(GIBIBYTE).default(100 * MEBIBYTE),
   MAX_ACCOUNT_MEDIA_BYTES: limitSchema.default(2 * GIBIBYTE),
   MAX_ACCOUNT_RECORDS: limitSchema.default(50_000),
+  MAX_ACCOUNT_TOMBSTONES: limitSchema.default(100_000),
 })
 
 export type ServerConfig = z.infer<typeof serverConfigSchema>

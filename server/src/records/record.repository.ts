@@ -95,6 +95,15 @@ export abstract class RecordRepository<Change extends RecordChange> {
     return new Date(baseTime.getTime() + changes.length)
   }
 
+  /** Deletes all but the `maxCount` tombstones that were stored last. */
+  async pruneTombstones(
+    manager: EntityManager,
+    accountId: string,
+    maxCount: number
+  ): Promise<void> {
+    await manager.query(this.statements.pruneTombstones, [accountId, maxCount])
+  }
+
   /** The schema strips the server's own columns, and the null columns of a tombstone. */
   private toChange(row: Readonly<RecordEntity>): Change {
     return this.schema.parse({

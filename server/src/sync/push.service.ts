@@ -42,6 +42,7 @@ export class PushService {
       async (manager, account) => {
         const push = await this.resolvePush(manager, id, request)
         await this.storeChanges(manager, account, push)
+        await this.pruneTombstones(manager, id, push)
         await this.updateMedia(manager, id, push.recordings.acceptedChanges)
         return { conflicts: await this.findConflicts(manager, id, push) }
       }
@@ -102,6 +103,25 @@ export class PushService {
       serverUpdatedAt,
       recordCount,
     })
+  }
+
+  /** Rejecting a tombstone at the limit would leave its record undeletable. */
+  private async pruneTombstones(
+    manager: EntityManager,
+    accountId: string,
+    { phrases, recordings }: ResolvedPush
+  ): Promise<void> {
+    const maxCount = this.config.MAX_ACCOUNT_TOMBSTONES
+    if (phrases.acceptedChanges.some(({ deleted }) => deleted)) {
+      await this.phraseRepository.pruneTombstones(manager, accountId, maxCount)
+    }
+    if (recordings.acceptedChanges.some(({ deleted }) => deleted)) {
+      await this.recordingRepository.pruneTombstones(
+        manager,
+        accountId,
+        maxCount
+      )
+    }
   }
 
   private async updateMedia(
