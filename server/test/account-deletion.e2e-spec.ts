@@ -54,3 +54,35 @@ describe('DELETE /sync', () => {
     }
   )
 })
+
+describe.each([
+  ['GET /sync', () => context.client.pullChanges()],
+  [
+    'POST /sync',
+    () => context.client.pushChanges({ phrases: [createPhrase()] }),
+  ],
+  [
+    'PUT /media',
+    () => context.client.uploadMedia(randomUUID(), randomBytes(10)),
+  ],
+])('X-Sync-Account-Id on %s', (_route, sendRequest) => {
+  it('accepts the current id, in any letter case', async () => {
+    const { syncAccountId } = await context.client.pullPage()
+
+    const response = await sendRequest().set(
+      'X-Sync-Account-Id',
+      syncAccountId.toUpperCase()
+    )
+
+    expect(response.ok).toBe(true)
+  })
+
+  it('creates no account after a deletion', async () => {
+    const { syncAccountId } = await context.client.pullPage()
+    await context.client.deleteAccount()
+
+    await sendRequest().set('X-Sync-Account-Id', syncAccountId).expect(409)
+
+    expect(await context.database.countRows('sync_account')).toBe(0)
+  })
+})

@@ -2,6 +2,9 @@ import { ApiException } from '../errors/api.exception.js'
 
 export class AccountDeletedException extends ApiException {
   constructor() {
-    super('account_deleted', 'The sync account was deleted during the request')
+    super(
+      'account_deleted',
+      'The sync account of this request has been deleted'
+    )
   }
 }

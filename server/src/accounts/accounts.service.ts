@@ -14,8 +14,16 @@ export class AccountsService {
     private readonly rateLimitService: RateLimitService
   ) {}
 
-  async findOrCreateAccount({ keyHash, address }: Caller): Promise<Account> {
+  /** Throws instead when the caller expects an account that the key no longer selects. */
+  async findOrCreateAccount({
+    keyHash,
+    address,
+    expectedAccountId,
+  }: Caller): Promise<Account> {
     const account = await this.accountRepository.findAccount(keyHash)
+    if (expectedAccountId && expectedAccountId !== account?.id) {
+      throw new AccountDeletedException()
+    }
     if (account) {
       return account
     }

@@ -13,7 +13,7 @@ import type { AuthenticatedRequest } from './caller.decorator.js'
 import { Public } from './public.decorator.js'
 
 const AUTHORIZATION_PATTERN = /^Bearer ([0-9a-f]{64})$/i
-const installIdSchema = z.uuid().toLowerCase()
+const idSchema = z.uuid().toLowerCase()
 
 /** Requires the sync key and the install id, and sets `request.caller`. */
 @Injectable()
@@ -29,6 +29,7 @@ export class AuthGuard implements CanActivate {
       keyHash: createHash('sha256').update(parseSyncKey(request)).digest(),
       installId: parseInstallId(request),
       address: normalizeIp(request.ip ?? ''),
+      expectedAccountId: parseExpectedAccountId(request),
     }
     return true
   }
@@ -46,9 +47,24 @@ function parseSyncKey(request: Request): Buffer {
 }
 
 function parseInstallId(request: Request): string {
-  const result = installIdSchema.safeParse(request.get('X-Install-Id'))
+  const result = idSchema.safeParse(request.get('X-Install-Id'))
   if (!result.success) {
     throw new ApiException('unauthorized', 'X-Install-Id must be a UUID')
+  }
+  return result.data
+}
+
+function parseExpectedAccountId(request: Request): string | undefined {
+  const header = request.get('X-Sync-Account-Id')
+  if (header === undefined) {
+    return undefined
+  }
+  const result = idSchema.safeParse(header)
+  if (!result.success) {
+    throw new ApiException(
+      'invalid_request',
+      'X-Sync-Account-Id must be a UUID'
+    )
   }
   return result.data
 }

@@ -7,6 +7,8 @@ export interface Caller {
   installId: string
   /** The IPv4 address or the IPv6 /64 prefix. */
   address: string
+  /** The optional X-Sync-Account-Id header. */
+  expectedAccountId?: string
 }
 
 export interface AuthenticatedRequest extends Request {

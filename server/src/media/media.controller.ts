@@ -19,6 +19,7 @@ import {
 } from '@nestjs/swagger'
 import type { Response } from 'express'
 import { z } from 'zod'
+import { ApiAccountPrecondition } from '../accounts/api-account-precondition.decorator.js'
 import { ApiAuthenticated } from '../auth/api-authenticated.decorator.js'
 import { type Caller, CurrentCaller } from '../auth/caller.decorator.js'
 import { ApiErrorResponses } from '../errors/api-error-responses.decorator.js'
@@ -59,6 +60,7 @@ export class MediaController {
   @Put(':id')
   @HttpCode(HttpStatus.NO_CONTENT)
   @ApiOperation({ summary: 'Store the audio of a recording' })
+  @ApiAccountPrecondition()
   @ApiConsumes(BINARY_CONTENT_TYPE)
   @ApiBody({ schema: BINARY_SCHEMA })
   @ApiNoContentResponse({ description: 'The audio is stored.' })

@@ -15,6 +15,7 @@ import {
   ApiOperation,
 } from '@nestjs/swagger'
 import { AccountsService } from '../accounts/accounts.service.js'
+import { ApiAccountPrecondition } from '../accounts/api-account-precondition.decorator.js'
 import { ApiAuthenticated } from '../auth/api-authenticated.decorator.js'
 import { type Caller, CurrentCaller } from '../auth/caller.decorator.js'
 import { ApiErrorResponses } from '../errors/api-error-responses.decorator.js'
@@ -45,11 +46,12 @@ export class SyncController {
 
   @Get()
   @ApiOperation({ summary: 'Read the changes after a cursor' })
+  @ApiAccountPrecondition()
   @ApiOkResponse({
     description: 'One page, oldest change first.',
     standardSchema: pullResponseSchema,
   })
-  @ApiErrorResponses('invalid_request')
+  @ApiErrorResponses('invalid_request', 'account_deleted')
   pullChanges(
     @CurrentCaller() caller: Caller,
     @Query({ schema: pullQuerySchema, pipes: [RequestValidationPipe] })
@@ -62,6 +64,7 @@ export class SyncController {
   @HttpCode(HttpStatus.OK)
   @UseInterceptors(JsonBodyInterceptor)
   @ApiOperation({ summary: 'Store a batch of changes atomically' })
+  @ApiAccountPrecondition()
   @ApiOkResponse({
     description: 'Every change is stored or listed as a conflict.',
     standardSchema: pushResponseSchema,
