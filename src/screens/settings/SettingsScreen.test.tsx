@@ -154,10 +154,12 @@ describe('Manage subscription', () => {
   })
 
   it('reports a failure to open it', async () => {
-    const { services } = await renderTab('Settings', { isPremium: true })
-    jest
-      .spyOn(services.billing, 'openSubscriptionManagement')
-      .mockRejectedValue(new Error('No handler for the URL'))
+    await renderTab('Settings', {
+      beforeMount: ({ billing }) =>
+        jest
+          .spyOn(billing, 'openSubscriptionManagement')
+          .mockRejectedValue(new Error('No handler for the URL')),
+    })
 
     await pressButton('Manage subscription')
 

@@ -40,7 +40,7 @@ it('stores null when the built-in wording is restored', async () => {
   await pressButton('Restore built-in wording')
   await pressButton('Restore')
 
-  const entries = await readSettingEntries(services.keyValueStorage)
+  const { entries } = await readSettingEntries(services.keyValueStorage)
   expect(entries.get('holdMessage').value).toBeNull()
 })
 
