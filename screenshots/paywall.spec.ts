@@ -39,17 +39,14 @@ test('nothing to restore', async ({ page, openApp, captureScreenshot }) => {
 })
 
 test('already Premium', async ({ page, openApp, captureScreenshot }) => {
-  const app = await openApp({
-    beforeMount: ({ filePicker }) =>
-      filePicker.setNextFile({ name: 'long.wav', durationSec: 45 }),
+  await openApp({ phrases: [{ text: 'Hello' }] })
+  await openLibrary(page)
+  await page.getByLabel('Get unlimited').evaluate((button: HTMLElement) => {
+    const { billing, keyValueStorage } = window.appHost.services
+    // The entitlement is cached after Premium starts, before the next render.
+    keyValueStorage.setItem = async () => button.click()
+    billing.grantPremium()
   })
-  await openLibrary(page, 'Recordings')
-  await page
-    .getByRole('button', { name: /^Import/ })
-    .first()
-    .click()
-  await page.getByRole('button', { name: 'Dismiss' }).waitFor()
-  await app.evaluate(({ billing }) => billing.grantPremium())
-  await clickButton(page, 'Upgrade')
+  await clickButton(page, 'OK')
   await captureScreenshot('paywall-already-premium')
 })

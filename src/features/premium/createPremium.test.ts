@@ -76,6 +76,12 @@ it('grants a pending purchase only when the store completes it', async () => {
   expect(premium.isPremium()).toBe(true)
 })
 
+it('does not treat a subscription found at first launch as an upgrade', async () => {
+  const premium = await startPremium(createFakeServices({ isPremium: true }))
+
+  expect(premium.store.getState().isUpgradeUnconfirmed).toBe(false)
+})
+
 it('does not let a slow refresh revoke a later purchase', async () => {
   const services = createFakeServices()
   const staleEntitlement = await services.billing.getEntitlement()

@@ -11,6 +11,8 @@ import {
 export interface PremiumState {
   isPremium: boolean
   entitlement: Entitlement | null
+  /** True from a change of the free plan to Premium until the user is told. */
+  isUpgradeUnconfirmed: boolean
 }
 
 export type PurchaseStatus = PurchaseResult['status']
@@ -22,6 +24,7 @@ export interface Premium {
   loadCachedEntitlement: () => Promise<void>
   purchasePlan: (planId: string) => Promise<PurchaseStatus>
   restorePurchases: () => Promise<RestoreStatus>
+  markUpgradeConfirmed: () => void
   /** Refreshes the entitlement now, on foreground and on store updates. */
   start: () => Unsubscribe
 }
@@ -34,6 +37,7 @@ export function createPremium({
   const store = createStore<PremiumState>(() => ({
     isPremium: false,
     entitlement: null,
+    isUpgradeUnconfirmed: false,
   }))
   let latestRequestId = 0
 
@@ -47,6 +51,9 @@ export function createPremium({
   function saveEntitlement(entitlement: Entitlement): void {
     // A refresh that started before a purchase must not revoke it.
     latestRequestId += 1
+    if (store.getState().entitlement?.isPremium === false) {
+      store.setState({ isUpgradeUnconfirmed: entitlement.isPremium })
+    }
     applyEntitlement(entitlement)
     // The next refresh writes the cache again.
     writeCachedEntitlement(keyValueStorage, entitlement).catch(() => undefined)
@@ -82,6 +89,7 @@ export function createPremium({
       saveEntitlement(entitlement)
       return entitlement.isPremium ? 'restored' : 'notFound'
     },
+    markUpgradeConfirmed: () => store.setState({ isUpgradeUnconfirmed: false }),
     start: () => {
       const requestRefresh = (): void => void refreshEntitlement()
       requestRefresh()

@@ -1,5 +1,6 @@
-import { screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { milliseconds } from 'date-fns/milliseconds'
+import { AccessibilityInfo } from 'react-native'
 import { config } from '@/config'
 import { MONTHLY_PLAN } from '@dev/fakes/createFakeBilling'
 import {
@@ -8,6 +9,7 @@ import {
   renderLibrary,
 } from '@dev/testing/libraryActions'
 import { openTab } from '@dev/testing/tabActions'
+import { sendLine } from '@dev/testing/talkActions'
 import {
   PREMIUM_VOICE,
   pressRadio,
@@ -117,6 +119,73 @@ describe('purchase', () => {
   })
 })
 
+describe('a pending purchase that completes after the Paywall closed', () => {
+  const CONFIRMATION_TEXT = /history is now kept on this phone/
+
+  async function closeWithPendingPurchase() {
+    const app = await renderPaywall({ billing: { purchaseOutcome: 'pending' } })
+    await pressButton('Purchase')
+    await pressButton('Close')
+    return app
+  }
+
+  async function completePurchase({ billing }) {
+    billing.completePendingPurchase()
+    await advanceTime(500)
+  }
+
+  it('is confirmed', async () => {
+    const { services } = await closeWithPendingPurchase()
+
+    await completePurchase(services)
+
+    expect(screen.getByText(CONFIRMATION_TEXT)).toBeOnTheScreen()
+  })
+
+  it('is confirmed at the next launch', async () => {
+    const { services, restartApp } = await closeWithPendingPurchase()
+    services.billing.setState({ isReachable: false })
+    await completePurchase(services)
+    services.billing.setState({ isReachable: true })
+
+    await restartApp()
+
+    expect(await screen.findByText(CONFIRMATION_TEXT)).toBeOnTheScreen()
+  })
+
+  it('is confirmed only once', async () => {
+    const { services, restartApp } = await closeWithPendingPurchase()
+    await completePurchase(services)
+    await pressButton('OK')
+
+    await restartApp()
+    await advanceTime(500)
+
+    expect(screen.queryByText(CONFIRMATION_TEXT)).toBeNull()
+  })
+
+  it('is not confirmed until the call ends', async () => {
+    const { services } = await closeWithPendingPurchase()
+    await act(async () => services.callObserver.connectCall())
+    await completePurchase(services)
+    expect(screen.queryByText(CONFIRMATION_TEXT)).toBeNull()
+
+    await act(async () => services.callObserver.endCall())
+
+    expect(screen.getByText(CONFIRMATION_TEXT)).toBeOnTheScreen()
+  })
+
+  it('is not confirmed during speech', async () => {
+    const { services } = await closeWithPendingPurchase()
+    await openTab('Talk')
+    await sendLine('Hello')
+
+    await completePurchase(services)
+
+    expect(screen.queryByText(CONFIRMATION_TEXT)).toBeNull()
+  })
+})
+
 describe('restore', () => {
   it('unlocks an existing subscription', async () => {
     await renderPaywall({
@@ -151,6 +220,14 @@ describe('offer', () => {
     })
 
     expect(screen.getByRole('button', { name: 'Purchase' })).toBeDisabled()
+  })
+
+  it('announces that the store is unavailable', async () => {
+    await renderPaywall({ billing: { isReachable: false } })
+
+    expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+      expect.stringMatching(/^The store is unavailable/)
+    )
   })
 
   it('loads the plans on Retry after the store was unavailable', async () => {
@@ -199,13 +276,15 @@ describe('offer', () => {
 
 describe('already Premium', () => {
   it('offers subscription management in place of the plans', async () => {
-    const { services } = await renderLibrary({}, 'Recordings')
-    services.filePicker.setNextFile({ name: 'long.wav', durationSec: 45 })
-    await pressButton(/^Import/)
-    services.billing.grantPremium()
-    await advanceTime(0)
+    const { services } = await renderLibrary({ phrases: [{ text: 'Hello' }] })
 
-    await pressButton('Upgrade')
+    // Premium starts between the tap and the Paywall's first render.
+    await act(async () => {
+      fireEvent.press(screen.getByText('Get unlimited'))
+      services.billing.grantPremium()
+      await jest.advanceTimersByTimeAsync(0)
+    })
+    await pressButton('OK')
 
     expect(screen.getByText('Manage subscription')).toBeOnTheScreen()
     expect(screen.queryByText('Purchase')).toBeNull()

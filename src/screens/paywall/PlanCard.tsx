@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { radii, sizes, spacing } from '@/components/theme/tokens'
 import type { Plan } from '@/services/billing/Billing'
+
+/** Below this width of the period, the price wraps under it. */
+const MIN_PERIOD_WIDTH = 120
 
 interface PlanCardProps {
   plan: Plan
@@ -23,6 +26,7 @@ export function PlanCard({
 }: PlanCardProps): ReactElement {
   const { t } = useTranslation()
   const styles = useStyles()
+  const { fontScale } = useWindowDimensions()
 
   return (
     <PressableSurface
@@ -39,7 +43,9 @@ export function PlanCard({
         color={isSelected ? 'accentText' : 'textMuted'}
       />
       <View style={styles.body}>
-        <View style={styles.period}>
+        <View
+          style={[styles.period, { flexBasis: MIN_PERIOD_WIDTH * fontScale }]}
+        >
           <AppText variant="bodyStrong">
             {t(`paywall.plans.${plan.period}.title`)}
           </AppText>
@@ -72,5 +78,5 @@ const useStyles = createThemedStyles((colors) => ({
     alignItems: 'center',
     columnGap: spacing.sm,
   },
-  period: { flexGrow: 1, flexBasis: '55%' },
+  period: { flexGrow: 1, flexShrink: 1 },
 }))

@@ -1,8 +1,17 @@
-import { createContext, use, type ReactElement, type ReactNode } from 'react'
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
 import { useTranslation } from 'react-i18next'
 import { MessageDialog } from '@/components/MessageDialog'
 import { useModal } from '@/components/useModal'
+import { useRuntime } from '@/runtime/RuntimeContext'
 import { useSetting } from '@/screens/shared/useSetting'
+import { useIsConfirmationDue } from './useIsConfirmationDue'
 
 const PurchaseConfirmationContext = createContext<(() => void) | null>(null)
 
@@ -13,11 +22,21 @@ export function PurchaseConfirmationProvider({
   children: ReactNode
 }): ReactElement {
   const { t } = useTranslation()
-  const dialog = useModal()
+  const { premium } = useRuntime()
+  const { open: openDialog, ...dialog } = useModal()
+  const isConfirmationDue = useIsConfirmationDue()
   const messageKey = useSetting('keepHistory') ? 'historyOn' : 'historyOff'
+  const showConfirmation = useCallback(() => {
+    premium.markUpgradeConfirmed()
+    openDialog()
+  }, [openDialog, premium])
+
+  useEffect(() => {
+    if (isConfirmationDue) showConfirmation()
+  }, [isConfirmationDue, showConfirmation])
 
   return (
-    <PurchaseConfirmationContext value={dialog.open}>
+    <PurchaseConfirmationContext value={showConfirmation}>
       {children}
       <MessageDialog
         modal={dialog}
