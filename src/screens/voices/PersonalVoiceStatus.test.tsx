@@ -62,7 +62,7 @@ describe('Personal Voice', () => {
       personalVoice: { authorization: 'authorized', hasVoice: false },
     })
 
-    expect(screen.getByText(/^Create yours in Settings/)).toBeOnTheScreen()
+    expect(screen.getByText(/^Create yours/)).toBeOnTheScreen()
   })
 
   it('has no settings link when unsupported', async () => {

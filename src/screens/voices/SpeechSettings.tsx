@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/components/ListRow'
-import { Notice } from '@/components/Notice'
 import { RowGroup } from '@/components/RowGroup'
 import { SliderRow } from '@/components/SliderRow'
 import {
@@ -11,6 +10,7 @@ import {
 import type { VoiceDescription } from '@/features/voices/describeVoices'
 import { formatDecimal, formatPercent } from '@/i18n/formatNumber'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
 import { useSetting } from '@/screens/shared/useSetting'
 import { formatVoiceSummary } from './formatVoice'
 import { VoicePreviewButton } from './VoicePreviewButton'
@@ -79,7 +79,7 @@ export function SpeechSettings({
         />
       </RowGroup>
       {volume === 0 && (
-        <Notice
+        <AnnouncedNotice
           tone="warning"
           icon="volume-x"
           message={t('voices.volumeZero')}
