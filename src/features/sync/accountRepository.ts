@@ -1,6 +1,10 @@
+import { z } from 'zod'
 import { ENQUEUE_ALL_STATEMENT } from '@/database/syncOutbox'
 import type { Library } from '@/features/library/createLibrary'
 import type { SqlStatement } from '@/services/database/Database'
+
+/** The server would reject a corrupt cursor on every pull; null pulls everything again. */
+const cursorSchema = z.iso.datetime().nullable().catch(null)
 
 /** The account that the library syncs with, and the position of its last pull. */
 export interface LinkedAccount {
@@ -18,7 +22,9 @@ export async function readLinkedAccount(
       sql: 'SELECT keyPrefix, syncAccountId, cursor FROM sync_account',
     })
   )
-  return account ?? null
+  return account
+    ? { ...account, cursor: cursorSchema.parse(account.cursor) }
+    : null
 }
 
 export function createSaveAccountStatement({

@@ -176,3 +176,27 @@ it('pulls a page again when it could not be stored', async () => {
 
   expect(getPhraseTexts(second)).toEqual(['Edited'])
 })
+
+it('pulls everything again when the stored cursor is corrupt', async () => {
+  const { first, second, id } = await startPairWithPhrase()
+  await savePhraseText(first, 'Edited', id)
+  await second.library.runWrite(({ database }) =>
+    database.executeBatch([
+      { sql: "UPDATE sync_account SET cursor = 'corrupt'" },
+    ])
+  )
+
+  await syncDevices(first, second)
+
+  expect(getPhraseTexts(second)).toEqual(['Edited'])
+})
+
+it('sends no request in a build with no server', async () => {
+  const device = await network.startDevice({ settings: { syncEnabled: false } })
+  jest.replaceProperty(device.services.httpTransport, 'isConfigured', false)
+
+  device.settings.updateSettings({ syncEnabled: true })
+  await syncDevices(device)
+
+  expect(drainRequests(device)).toEqual([])
+})
