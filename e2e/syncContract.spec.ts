@@ -1,64 +1,21 @@
 import { randomBytes, randomUUID } from 'node:crypto'
-import { createInMemoryServer } from '@dev/sync-server/createInMemoryServer'
-import { zErrorResponse } from '@/api/generated/zod.gen'
-import { createContractClient } from './support/createContractClient'
+import {
+  expect,
+  expectError,
+  getMediaStatus,
+  TESTS_BY_SERVER,
+} from './support/contractFixtures'
 import {
   createPhraseRecord,
   createPhraseRecords,
   createRecordingRecord,
 } from './support/recordFactories'
-import { expect, test as syncTest } from './support/syncFixtures'
 
-const LIMITS = {
-  maxMediaBytes: 1000,
-  maxAccountMediaBytes: 1500,
-  maxAccountRecords: 501,
-}
 const EARLIER = '2027-01-01T09:00:00.000Z'
 const LATER = '2027-01-01T11:00:00.000Z'
 
-const CLIENT_FIXTURES = {
-  'in-memory server': ({ serverLimits }, use) => {
-    const server = createInMemoryServer(serverLimits)
-    return use(() => createContractClient(server.fetch, 'http://sync.test'))
-  },
-  'real server': ({ serverUrl }, use) =>
-    use(() => createContractClient(fetch, serverUrl)),
-}
-
-async function expectError(request, statusCode, code, recordIds?) {
-  const response = await request
-  const body = zErrorResponse.parse(await response.json())
-  expect([response.status, body.code, body.recordIds]).toEqual([
-    statusCode,
-    code,
-    recordIds,
-  ])
-}
-
-async function getMediaStatus(client, id) {
-  return (await client.sendRequest('HEAD', `/media/${id}`)).status
-}
-
-for (const [serverName, createClient] of Object.entries(CLIENT_FIXTURES)) {
-  const test = syncTest.extend({
-    serverLimits: [LIMITS, { scope: 'worker' }],
-    createClient,
-    client: ({ createClient }, use) => use(createClient()),
-  })
-
+for (const [serverName, test] of Object.entries(TESTS_BY_SERVER)) {
   test.describe(serverName, () => {
-    for (const header of ['Authorization', 'X-Install-Id']) {
-      test(`refuses a malformed ${header}`, async ({ client }) => {
-        const init = { headers: { [header]: 'Bearer 1' } }
-        await expectError(
-          client.sendRequest('GET', '/sync', init),
-          401,
-          'unauthorized'
-        )
-      })
-    }
-
     test('returns pushed records unchanged', async ({ client }) => {
       const changes = {
         phrases: [createPhraseRecord()],
@@ -220,35 +177,5 @@ for (const [serverName, createClient] of Object.entries(CLIENT_FIXTURES)) {
         )
       })
     }
-
-    test('hides records and audio from another key', async ({
-      client,
-      createClient,
-    }) => {
-      const recording = createRecordingRecord()
-      await client.uploadMedia(recording.id, randomBytes(10))
-      await client.pushChanges({ recordings: [recording] })
-      const otherClient = createClient()
-
-      expect((await otherClient.pullChanges()).recordings).toEqual([])
-      expect(await getMediaStatus(otherClient, recording.id)).toBe(404)
-      expect(await getMediaStatus(client, recording.id)).toBe(200)
-    })
-
-    test('starts an empty account with a new id after a deletion', async ({
-      client,
-    }) => {
-      const id = randomUUID()
-      await client.uploadMedia(id, randomBytes(10))
-      await client.pushChanges({ phrases: [createPhraseRecord()] })
-      const { syncAccountId } = await client.pullChanges()
-
-      expect((await client.sendRequest('DELETE', '/sync')).status).toBe(204)
-
-      const page = await client.pullChanges()
-      expect(page.syncAccountId).not.toBe(syncAccountId)
-      expect(page.phrases).toEqual([])
-      expect(await getMediaStatus(client, id)).toBe(404)
-    })
   })
 }

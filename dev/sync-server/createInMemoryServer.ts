@@ -13,8 +13,8 @@ import { ServerError } from './ServerError'
 import { storeChanges } from './storeChanges'
 
 /**
- * The sync API without PostgreSQL or rate limits. e2e/syncContract.spec.ts runs
- * the same tests against it and against the real server.
+ * The sync API without PostgreSQL, rate limits or the tombstone limit.
+ * e2e/syncContract.spec.ts runs the same tests against it and the real server.
  */
 export interface InMemoryServer {
   fetch: FetchFunction
@@ -32,13 +32,26 @@ function readSyncKey({ headers }: Request): string {
   return syncKey
 }
 
+function assertExpectedAccount(
+  { headers }: Request,
+  account: ServerAccount | undefined
+): void {
+  const expectedId = headers.get('X-Sync-Account-Id')
+  if (expectedId === null) return
+  if (!isUuid(expectedId)) throw new ServerError(400, 'invalid_request')
+  if (expectedId.toLowerCase() !== account?.id)
+    throw new ServerError(409, 'account_deleted')
+}
+
 export function createInMemoryServer(
   limitOverrides: Partial<ServerLimits> = {}
 ): InMemoryServer {
   const limits = { ...DEFAULT_LIMITS, ...limitOverrides }
   const accounts = new Map<string, ServerAccount>()
 
-  function findOrCreateAccount(syncKey: string): ServerAccount {
+  function findOrCreateAccount(request: Request): ServerAccount {
+    const syncKey = readSyncKey(request)
+    assertExpectedAccount(request, accounts.get(syncKey))
     const account = accounts.get(syncKey) ?? createServerAccount()
     accounts.set(syncKey, account)
     return account
@@ -54,11 +67,11 @@ export function createInMemoryServer(
     switch (`${request.method} /${resource}`) {
       case 'GET /sync':
         return Response.json(
-          readPage(findOrCreateAccount(syncKey), searchParams.get('since'))
+          readPage(findOrCreateAccount(request), searchParams.get('since'))
         )
       case 'POST /sync': {
         const changes = parsePushRequest(await request.text())
-        const account = findOrCreateAccount(syncKey)
+        const account = findOrCreateAccount(request)
         return Response.json(
           storeChanges(account, changes, limits.maxAccountRecords)
         )
@@ -68,7 +81,7 @@ export function createInMemoryServer(
         return new Response(null, { status: 204 })
       case 'PUT /media': {
         const bytes = new Uint8Array(await request.arrayBuffer())
-        storeMedia(findOrCreateAccount(syncKey), id, bytes, limits)
+        storeMedia(findOrCreateAccount(request), id, bytes, limits)
         return new Response(null, { status: 204 })
       }
       case 'GET /media':

@@ -5,6 +5,8 @@ import { zPullResponse, zPushResponse } from '@/api/generated/zod.gen'
 
 /** A device with a new sync key. Parsed responses must match the API schemas. */
 export interface ContractClient {
+  /** Sent with every request. */
+  headers: Record<string, string>
   sendRequest: (
     method: string,
     path: string,
@@ -39,6 +41,7 @@ export function createContractClient(
     })
 
   return {
+    headers,
     sendRequest,
     sendPush,
     pushChanges: async (changes) =>

@@ -12,14 +12,25 @@ import { assertStatus, isResourceFound, parseResponse } from './parseResponse'
 import { runMutation, runQuery } from './queryClient'
 
 const REQUEST_TIMEOUT_MS = 10_000
+const ACCOUNT_ID_HEADER = 'X-Sync-Account-Id'
 
-/** Rejects with an `ApiError`, an `InvalidResponseError` or a `TransportError`. */
+/**
+ * Rejects with an `ApiError`, an `InvalidResponseError` or a `TransportError`.
+ * A write fails with `account_deleted` unless `syncAccountId` still exists.
+ */
 export interface SyncApi {
   pullChanges: (cursor: string | null) => Promise<PullResponse>
-  pushChanges: (changes: PushRequest) => Promise<PushResponse>
+  pushChanges: (
+    syncAccountId: string,
+    changes: PushRequest
+  ) => Promise<PushResponse>
   deleteAccount: () => Promise<void>
   hasMedia: (id: string) => Promise<boolean>
-  uploadMedia: (id: string, source: StoragePath) => Promise<void>
+  uploadMedia: (
+    syncAccountId: string,
+    id: string,
+    source: StoragePath
+  ) => Promise<void>
   /** Resolves to false when the server has no audio for `id`. */
   downloadMedia: (id: string, destination: StoragePath) => Promise<boolean>
 }
@@ -80,12 +91,16 @@ export function createSyncApi({
       )
       return parseResponse(response, zPullResponse)
     },
-    pushChanges: async (changes) => {
+    pushChanges: async (syncAccountId, changes) => {
       const response = await sendMutation('/sync', (request) =>
         transport.sendRequest({
           ...request,
           method: 'POST',
-          headers: { ...headers, 'Content-Type': 'application/json' },
+          headers: {
+            ...headers,
+            [ACCOUNT_ID_HEADER]: syncAccountId,
+            'Content-Type': 'application/json',
+          },
           body: JSON.stringify(changes),
         })
       )
@@ -103,9 +118,15 @@ export function createSyncApi({
       )
       return isResourceFound(response)
     },
-    uploadMedia: async (id, source) => {
+    uploadMedia: async (syncAccountId, id, source) => {
       const response = await sendMutation(`/media/${id}`, (request) =>
-        transport.uploadFile(request, source)
+        transport.uploadFile(
+          {
+            ...request,
+            headers: { ...headers, [ACCOUNT_ID_HEADER]: syncAccountId },
+          },
+          source
+        )
       )
       assertStatus(response, 204)
     },

@@ -28,3 +28,8 @@ export interface SyncConnection extends SyncContext {
   cloud: CloudClient
   keyPrefix: string
 }
+
+/** A connection after its first pull. It writes only to the account that it pulled. */
+export interface LinkedConnection extends SyncConnection {
+  syncAccountId: string
+}

@@ -1,12 +1,13 @@
-import type { ApiError } from '@/api/ApiError'
+import { ApiError } from '@/api/ApiError'
 import type { PushResponse } from '@/api/generated'
 import { createAcknowledgeStatement } from '@/database/syncOutbox'
 import type { Library } from '@/features/library/createLibrary'
+import { AccountChangedError } from './checkAccount'
 import { getRejectionCode, isRejection } from './classifyErrors'
 import { encodeRecords } from './convertRecords'
 import { mergeRemoteChanges } from './mergeRemoteChanges'
 import { rejectChanges, type PendingChange } from './pendingChanges'
-import type { SyncConnection } from './SyncContext'
+import type { LinkedConnection } from './SyncContext'
 
 export function acknowledgeChanges(
   library: Library,
@@ -20,7 +21,7 @@ export function acknowledgeChanges(
 }
 
 async function isolateRejectedChanges(
-  connection: SyncConnection,
+  connection: LinkedConnection,
   changes: readonly PendingChange[],
   error: ApiError
 ): Promise<void> {
@@ -47,15 +48,19 @@ async function isolateRejectedChanges(
 
 /** Pushes changes that have no audio. A rejected one does not block the others. */
 export async function pushBatch(
-  connection: SyncConnection,
+  connection: LinkedConnection,
   changes: readonly PendingChange[]
 ): Promise<void> {
   if (changes.length === 0) return
+  const { api, keyPrefix, library, syncAccountId } = connection
   try {
     const request = encodeRecords(changes.map(({ record }) => record))
-    const response = await connection.api.pushChanges(request)
-    await acknowledgeChanges(connection.library, changes, response)
+    const response = await api.pushChanges(syncAccountId, request)
+    await acknowledgeChanges(library, changes, response)
   } catch (error) {
+    if (error instanceof ApiError && error.code === 'account_deleted') {
+      throw new AccountChangedError('syncedCopyDeleted', keyPrefix)
+    }
     if (!isRejection(error)) throw error
     await isolateRejectedChanges(connection, changes, error)
   }

@@ -1,9 +1,8 @@
 import { isRecording } from './localRecords'
 import { readPendingChanges } from './pendingChanges'
-import { pullChanges } from './pullChanges'
 import { pushBatch } from './pushBatch'
 import type { PendingRecording } from './pushRecording'
-import type { SyncConnection } from './SyncContext'
+import type { LinkedConnection } from './SyncContext'
 
 /** Below the server's 500, so that a slow uplink sends a batch within the timeout. */
 const BATCH_SIZE = 200
@@ -13,16 +12,13 @@ const BATCH_SIZE = 200
  * each of which must follow its audio.
  */
 export async function pushChanges(
-  connection: SyncConnection,
+  connection: LinkedConnection,
   onProgress: () => void
 ): Promise<PendingRecording[]> {
   const recordings: PendingRecording[] = []
   let afterId: string | undefined = ''
   while (afterId !== undefined) {
-    // Stops a long upload when another device deletes the synced copy.
-    if (afterId) await pullChanges(connection)
     onProgress()
-
     const changes = await readPendingChanges(
       connection.library,
       afterId,

@@ -3,9 +3,8 @@ import type { Recording } from '@/features/library/LibraryItem'
 import { getRejectionCode, isRejection } from './classifyErrors'
 import { encodeRecords } from './convertRecords'
 import { rejectChanges, type PendingChange } from './pendingChanges'
-import { pullChanges } from './pullChanges'
 import { acknowledgeChanges } from './pushBatch'
-import type { SyncConnection } from './SyncContext'
+import type { LinkedConnection } from './SyncContext'
 
 export interface PendingRecording extends PendingChange {
   record: Recording
@@ -13,10 +12,9 @@ export interface PendingRecording extends PendingChange {
 
 /** Resolves to false when neither the server nor this device has intact audio. */
 async function ensureAudioUploaded(
-  connection: SyncConnection,
+  { api, services, syncAccountId }: LinkedConnection,
   recording: Recording
 ): Promise<boolean> {
-  const { api, services } = connection
   if (await api.hasMedia(recording.id)) return true
 
   const path = getRecordingPath(recording)
@@ -25,24 +23,25 @@ async function ensureAudioUploaded(
     (await services.fileStorage.computeSha256(path)) === recording.sha256
   if (!isIntact) return false
 
-  await api.uploadMedia(recording.id, path)
-  // An upload can take minutes, during which the synced copy can be deleted.
-  await pullChanges(connection)
+  await api.uploadMedia(syncAccountId, recording.id, path)
   return true
 }
 
 /** Uploads the audio if the server lacks it, then pushes the record. */
 export async function pushRecording(
-  connection: SyncConnection,
+  connection: LinkedConnection,
   change: PendingRecording
 ): Promise<void> {
-  const { api, library } = connection
+  const { api, library, syncAccountId } = connection
   const { record } = change
   try {
     if (!(await ensureAudioUploaded(connection, record))) {
       return await rejectChanges(library, [change], 'audioMissing')
     }
-    const response = await api.pushChanges(encodeRecords([record]))
+    const response = await api.pushChanges(
+      syncAccountId,
+      encodeRecords([record])
+    )
     // An older deletion can erase the audio between the check and the push.
     const isDeleted = response.conflicts.recordings.some(
       ({ deleted }) => deleted

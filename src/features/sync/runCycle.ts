@@ -10,13 +10,14 @@ export async function runCycle(
   connection: SyncConnection,
   onProgress: () => void
 ): Promise<void> {
-  await pullChanges(connection)
-  const pendingRecordings = await pushChanges(connection, onProgress)
+  const syncAccountId = await pullChanges(connection)
+  const linkedConnection = { ...connection, syncAccountId }
+  const pendingRecordings = await pushChanges(linkedConnection, onProgress)
   // Audio does not use the platform cloud, so a full cloud must not block it.
   const cloudError = await syncSettings(connection).catch((error: unknown) => {
     if (error instanceof CloudSyncError) return error
     throw error
   })
-  await transferMedia(connection, pendingRecordings, onProgress)
+  await transferMedia(linkedConnection, pendingRecordings, onProgress)
   if (cloudError) throw cloudError
 }

@@ -5,7 +5,7 @@ import type { TransferDirection } from './FailedTransfer'
 import { pullChanges } from './pullChanges'
 import { pushRecording, type PendingRecording } from './pushRecording'
 import { getBackoffDelayMs, isRetryDue, TRANSFER_BACKOFF } from './retryPolicy'
-import type { SyncConnection } from './SyncContext'
+import type { LinkedConnection } from './SyncContext'
 import type { TransferFailure } from './SyncState'
 
 interface Transfer {
@@ -21,7 +21,7 @@ function getSpecificFailure(error: unknown): TransferFailure | null {
 
 /** Rejects only when the cause of a failure also applies to the other transfers. */
 async function attemptTransfer(
-  connection: SyncConnection,
+  connection: LinkedConnection,
   { id, direction, runTransfer }: Transfer
 ): Promise<void> {
   const { failedTransfers, library } = connection
@@ -56,7 +56,7 @@ async function attemptTransfer(
 
 /** Transfers one file at a time, which leaves bandwidth for a call. */
 export async function transferMedia(
-  connection: SyncConnection,
+  connection: LinkedConnection,
   pendingRecordings: readonly PendingRecording[],
   onProgress: () => void
 ): Promise<void> {
