@@ -33,7 +33,7 @@ const test = screenshotTest.extend({
         settings: { syncEnabled: true },
         ...options,
       })
-      await page.getByRole('tab', { name: 'Settings' }).click()
+      await page.getByRole('tab', { name: /Settings|Réglages/ }).click()
       await getStatusRow(page, expectedStatus).scrollIntoViewIfNeeded()
       return { app, server }
     }),
@@ -145,4 +145,21 @@ test('copy deleted on another device', async ({
   await clickButton(page, 'Sync now')
   await page.getByRole('button', { name: 'Upload and sync' }).waitFor()
   await captureScreenshot('sync-upload-consent')
+})
+
+test('French', async ({ page, openSyncSettings, captureScreenshot }) => {
+  const { server } = await openSyncSettings('À jour', {
+    platform: 'android',
+    languageTags: ['fr-FR'],
+  })
+  await captureScreenshot('sync-french-settings')
+
+  await getStatusRow(page, 'À jour').click()
+  server.accounts.clear()
+  await clickButton(page, 'Synchroniser')
+  await page.getByRole('button', { name: 'Envoyer et synchroniser' }).waitFor()
+  await captureScreenshot('sync-french-consent')
+
+  await page.getByText('Supprimer la copie synchronisée').click()
+  await captureScreenshot('sync-french-delete-dialog')
 })

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native'
+import { AccessibilityInfo } from 'react-native'
 import { createFakeCloudAccount } from '@dev/fakes/createFakeCloudSync'
 import { renderApp } from '@dev/testing/renderApp'
 import { createSyncNetwork } from '@dev/testing/sync/createSyncNetwork'
@@ -31,6 +32,16 @@ describe('Settings rows', () => {
     setSyncSwitch(true)
 
     expect(await screen.findByText('Sayline Premium')).toBeVisible()
+  })
+
+  it('does not offer sync in a build with no server', async () => {
+    await openSettings({
+      beforeMount: ({ httpTransport }) =>
+        jest.replaceProperty(httpTransport, 'isConfigured', false),
+    })
+    await screen.findByRole('switch', { name: /Keep history/ })
+
+    expect(screen.queryByRole('switch', { name: /Cloud sync/ })).toBeNull()
   })
 
   it('requests cloud access and syncs when switched on', async () => {
@@ -170,6 +181,23 @@ describe('Cloud sync screen', () => {
 
     expect(await screen.findByText(/^Synced copy deleted/)).toBeVisible()
     expect(network.server.accounts.size).toBe(0)
+  })
+
+  it('announces the result of a deletion', async () => {
+    const announceMessage = jest
+      .spyOn(AccessibilityInfo, 'announceForAccessibility')
+      .mockClear()
+    await openSettings()
+    await pressButton(/Up to date/)
+
+    await pressButton(/Delete synced copy/)
+    await pressButton('Delete')
+
+    await waitFor(() =>
+      expect(announceMessage).toHaveBeenCalledWith(
+        expect.stringMatching(/^Synced copy deleted/)
+      )
+    )
   })
 
   it('says why a deletion failed', async () => {

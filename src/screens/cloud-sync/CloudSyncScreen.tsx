@@ -2,13 +2,13 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ListRow } from '@/components/ListRow'
-import { Notice } from '@/components/Notice'
 import { RowGroup } from '@/components/RowGroup'
 import { ScrollScreen } from '@/components/ScrollScreen'
 import { Spinner } from '@/components/Spinner'
 import { useModal } from '@/components/useModal'
 import type { PauseCause } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
 import { DeleteCopyDialog } from './DeleteCopyDialog'
 import { FailedItemsSection } from './FailedItemsSection'
 import { SyncScopeSection } from './SyncScopeSection'
@@ -23,9 +23,11 @@ function DeletionNotice({ result }: { result: DeletionResult }): ReactElement {
   const cloudName = useCloudName()
 
   if (result === 'deleted')
-    return <Notice tone="success" message={t('sync.deletion.succeeded')} />
+    return (
+      <AnnouncedNotice tone="success" message={t('sync.deletion.succeeded')} />
+    )
   return (
-    <Notice
+    <AnnouncedNotice
       tone="danger"
       title={t('sync.deletion.failed')}
       message={t(`sync.cause.${result}`, { cloudName })}
