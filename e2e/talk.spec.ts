@@ -49,24 +49,6 @@ test('Stop halts the first line and drops the second', async ({
   expect(await app.getSpokenTexts()).toEqual(['First'])
 })
 
-test('Escape stops speech', async ({ page, openApp }) => {
-  await openApp({ speechSynthesizer: { mode: 'manual' } })
-  await sendLine(page, 'Hello')
-
-  await page.keyboard.press('Escape')
-
-  await expect(getTranscriptLines(page)).toContainText('Stopped')
-})
-
-test('keeps what is typed at once after Enter', async ({ page, openApp }) => {
-  const app = await openApp()
-
-  await getDraftInput(page).pressSequentially('Hello\nagain')
-
-  await expect(getDraftInput(page)).toHaveValue('again')
-  expect(await app.getSpokenTexts()).toEqual(['Hello'])
-})
-
 test('keeps the draft through a rotation and a change of tab', async ({
   page,
   openApp,

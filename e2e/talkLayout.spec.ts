@@ -8,13 +8,16 @@ import {
   sendLine,
 } from './support/talkActions'
 
-const TWO_LINE_HEIGHT = 52
+/** Two lines of text and their caption. */
+const TWO_LINE_HEIGHT = 71
+
+const LANDSCAPE_KEYBOARD_VIEWPORT = { width: 844, height: 235 }
 
 /** Each leaves Talk the area that a phone has above its keyboard. */
 const KEYBOARD_VIEWPORTS = [
   { width: 375, height: 468 },
   { width: 320, height: 356 },
-  { width: 844, height: 235 },
+  LANDSCAPE_KEYBOARD_VIEWPORT,
 ]
 
 for (const viewport of KEYBOARD_VIEWPORTS) {
@@ -45,6 +48,35 @@ for (const viewport of KEYBOARD_VIEWPORTS) {
     expect(transcriptBox?.height).toBeGreaterThanOrEqual(TWO_LINE_HEIGHT)
   })
 }
+
+test('shows two whole lines above a landscape keyboard', async ({
+  page,
+  openApp,
+}) => {
+  await openApp({ speechSynthesizer: { mode: 'instant' } })
+  for (const text of ['First', 'Second', 'Third']) await sendLine(page, text)
+
+  await page.setViewportSize(LANDSCAPE_KEYBOARD_VIEWPORT)
+
+  await expect(page.getByRole('button', { name: 'Repeat' })).toHaveCount(0)
+  for (const text of ['Second', 'Third'])
+    await expect(getTranscriptLines(page).getByText(text)).toBeInViewport({
+      ratio: 1,
+    })
+})
+
+test('keeps the focus when the keyboard splits Talk into two columns', async ({
+  page,
+  openApp,
+}) => {
+  await openApp()
+  await sendLine(page, 'Hello')
+
+  await page.setViewportSize(LANDSCAPE_KEYBOARD_VIEWPORT)
+
+  await expect(page.getByRole('button', { name: 'Repeat' })).toHaveCount(0)
+  await expect(getDraftInput(page)).toBeFocused()
+})
 
 test.describe('with a long transcript', () => {
   test.beforeEach(async ({ page, openApp }) => {
