@@ -9,12 +9,12 @@ import { useModal } from '@/components/useModal'
 import type { PauseCause } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
+import { usePendingAction } from '@/screens/shared/usePendingAction'
 import { DeleteCopyDialog } from './DeleteCopyDialog'
 import { FailedItemsSection } from './FailedItemsSection'
 import { SyncScopeSection } from './SyncScopeSection'
 import { SyncStatusCard } from './SyncStatusCard'
 import { useCloudName } from './useCloudName'
-import { usePendingAction } from './usePendingAction'
 
 type DeletionResult = PauseCause | 'deleted'
 

@@ -7,7 +7,7 @@ import { Separator } from '@/components/Separator'
 import { spacing } from '@/components/theme/tokens'
 import type { AccountChange } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { usePendingAction } from './usePendingAction'
+import { usePendingAction } from '@/screens/shared/usePendingAction'
 
 export function ConsentQuestion({
   change,

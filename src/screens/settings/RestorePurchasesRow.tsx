@@ -6,8 +6,8 @@ import { MessageDialog } from '@/components/MessageDialog'
 import { Spinner } from '@/components/Spinner'
 import { useModal } from '@/components/useModal'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { usePendingAction } from '@/screens/cloud-sync/usePendingAction'
 import { useShowPurchaseConfirmation } from '@/screens/paywall/PurchaseConfirmationProvider'
+import { usePendingAction } from '@/screens/shared/usePendingAction'
 
 const MESSAGE_KEYS = {
   notFound: 'paywall.outcomes.notFound',
