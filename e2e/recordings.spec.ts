@@ -67,6 +67,40 @@ test('keeps a microphone recording across a restart', async ({
   await expect(page.getByLabel('Play Recording 1')).toBeEnabled()
 })
 
+test.describe('a repeated tap, with Replace over Record again', () => {
+  const getButton = (page, name) => page.getByRole('button', { name })
+
+  test.beforeEach(async ({ page, openApp }) => {
+    await page.clock.install()
+    await openApp({ isPremium: true })
+    await openRecorder(page)
+    await clickButton(page, 'Record')
+    await page.clock.runFor(1000)
+    await clickButton(page, 'Stop recording')
+    await getButton(page, 'Record again').waitFor()
+    await page.clock.pauseAt(Date.now() + 60_000)
+    await clickButton(page, 'Record again')
+  })
+
+  test('does not confirm the replacement', async ({ page }) => {
+    await getButton(page, 'Replace').click({ force: true })
+    await page.clock.runFor(1000)
+
+    await expect(page.getByText('Record again?')).toBeVisible()
+  })
+
+  test('does not stop the new recording', async ({ page }) => {
+    await page.clock.runFor(1000)
+    await clickButton(page, 'Replace')
+    await page.clock.runFor(300)
+
+    await getButton(page, 'Stop recording').click({ force: true })
+    await page.clock.runFor(1000)
+
+    await expect(getButton(page, 'Stop recording')).toBeVisible()
+  })
+})
+
 test('imports a wav file that has the wrong extension', async ({
   page,
   openApp,

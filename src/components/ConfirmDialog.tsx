@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native'
 import { AppText } from './AppText'
 import { Button } from './Button'
 import { ModalCard } from './ModalCard'
+import { RepeatedTapBlocker } from './RepeatedTapBlocker'
 import { spacing } from './theme/tokens'
 import type { ModalState } from './useModal'
 
@@ -45,6 +46,7 @@ export function ConfirmDialog({
           onPress={() => modal.closeAndRun(onConfirm)}
           style={styles.action}
         />
+        <RepeatedTapBlocker />
       </View>
     </ModalCard>
   )

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormScreen } from '@/components/FormScreen'
+import { RepeatedTapBlocker } from '@/components/RepeatedTapBlocker'
 import { useModal } from '@/components/useModal'
 import {
   recordingInputSchema,
@@ -114,6 +115,8 @@ export function RecorderScreen({
             onDiscard={() => discardDialog.open()}
           />
           <TitleField name="title" selectTextOnFocus />
+          {/* A repeated tap on Replace would stop the new recording. */}
+          <RepeatedTapBlocker key={String(replaceDialog.isOpen)} />
         </FormScreen>
       )}
       {guard.discardDialog}
