@@ -42,6 +42,41 @@ test('free limit', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('greetings-limit')
 })
 
+test('during a call', async ({ page, openApp, captureScreenshot }) => {
+  const app = await openApp(SAMPLE_LIBRARY)
+  await app.evaluate(({ callObserver }) => callObserver.connectCall())
+  await openGreetings(page)
+  await captureScreenshot('greetings-in-call')
+})
+
+test('full disk', async ({ page, openApp, captureScreenshot }) => {
+  await openApp({ ...SAMPLE_LIBRARY, disk: { isFull: true } })
+  await openGreetings(page)
+  await clickButton(page, 'Clear Goodbye')
+  await captureScreenshot('greetings-save-failed')
+})
+
+test('Auto-Join with unsaved work', async ({
+  page,
+  openApp,
+  captureScreenshot,
+}) => {
+  const app = await openApp({
+    ...SAMPLE_LIBRARY,
+    isPremium: true,
+    settings: { autoJoin: true, autoPlayGreeting: true },
+    // The Greeting stays pending while the library loads.
+    beforeMount: ({ databaseProvider }) =>
+      databaseProvider.library.suspendCalls(),
+  })
+  await page.getByRole('tab', { name: 'Settings' }).click()
+  await clickButton(page, 'Typing and pronunciation')
+  await page.getByRole('button', { name: /^Add/ }).click()
+  await page.getByRole('textbox').first().fill('Siobhan')
+  await app.evaluate(({ callObserver }) => callObserver.connectCall())
+  await captureScreenshot('greetings-pending-in-editor')
+})
+
 test('Android', async ({ page, openApp, captureScreenshot }) => {
   await openApp({
     ...SAMPLE_LIBRARY,

@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import { useEffectEvent, useLayoutEffect, type ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
+import { RepeatedTapBlocker } from '@/components/RepeatedTapBlocker'
 import { RowGroupItem } from '@/components/RowGroupItem'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme/tokens'
@@ -26,7 +27,7 @@ export function GreetingPickerScreen({
   const lastIndex = filter.matchingItems.length - 1
 
   const showSelectedType = useEffectEvent(() => {
-    if (selectedItem) filter.setItemType(selectedItem.type)
+    if (selectedItem) filter.showAllItems(selectedItem.type)
   })
   useLayoutEffect(() => showSelectedType(), [])
 
@@ -62,6 +63,7 @@ export function GreetingPickerScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
+      <RepeatedTapBlocker />
     </Screen>
   )
 }

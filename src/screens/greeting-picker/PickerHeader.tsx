@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
-import { SearchField } from '@/components/SearchField'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { spacing } from '@/components/theme/tokens'
+import { LibrarySearchField } from '@/screens/library/LibrarySearchField'
 import type { LibraryFilter } from '@/screens/library/useLibraryFilter'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 
@@ -16,7 +16,7 @@ interface PickerHeaderProps {
 }
 
 export function PickerHeader({
-  filter: { itemType, itemCount, query, setItemType, setQuery },
+  filter: { itemType, itemCount, query, resetCount, showAllItems, setQuery },
   onCreate,
 }: PickerHeaderProps): ReactElement {
   const { t } = useTranslation()
@@ -30,15 +30,16 @@ export function PickerHeader({
           label: t(`library.${value}.segment`),
         }))}
         value={itemType}
-        onValueChange={setItemType}
+        onValueChange={showAllItems}
       />
       {itemCount > 0 && (
         <View style={styles.toolbar}>
           <View style={styles.search}>
-            <SearchField
+            <LibrarySearchField
+              key={resetCount}
               label={t(`library.${itemType}.search`)}
-              value={query}
-              onChangeText={setQuery}
+              initialQuery={query}
+              onQueryChange={setQuery}
             />
           </View>
           <IconButton

@@ -57,20 +57,23 @@ export function FilledSlotCard({
             item.type === 'recording' && item.mediaState !== 'available'
           }
         />
-        <Button
-          size="compact"
-          variant="text"
-          label={t('greetings.change')}
-          aria-label={t(`greetings.${slot}.change`)}
-          onPress={() => navigation.navigate('GreetingPicker', { slot })}
-        />
-        <Button
-          size="compact"
-          variant="plain"
-          label={t('greetings.clear')}
-          aria-label={t(`greetings.${slot}.clear`)}
-          onPress={clearSlot}
-        />
+        {/* Nested, so that these two wrap together. */}
+        <SlotActions>
+          <Button
+            size="compact"
+            variant="text"
+            label={t('greetings.change')}
+            aria-label={t(`greetings.${slot}.change`)}
+            onPress={() => navigation.navigate('GreetingPicker', { slot })}
+          />
+          <Button
+            size="compact"
+            variant="plain"
+            label={t('greetings.clear')}
+            aria-label={t(`greetings.${slot}.clear`)}
+            onPress={clearSlot}
+          />
+        </SlotActions>
       </SlotActions>
     </Card>
   )

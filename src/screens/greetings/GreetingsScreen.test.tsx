@@ -132,6 +132,14 @@ describe('a filled slot', () => {
   })
 })
 
+it('offers Retry when a change to a slot could not be stored', async () => {
+  await renderGreetings({ ...SAMPLE_LIBRARY, disk: { isFull: true } })
+
+  await pressButton('Clear Goodbye')
+
+  expect(screen.getByRole('button', { name: 'Retry' })).toBeOnTheScreen()
+})
+
 it('opens the Paywall when a free user turns on auto-play', async () => {
   await renderGreetings()
 

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 import { FormScreen } from '@/components/FormScreen'
+import { RepeatedTapBlocker } from '@/components/RepeatedTapBlocker'
 import { Screen } from '@/components/Screen'
 import { Section } from '@/components/Section'
 import {
@@ -11,7 +12,9 @@ import {
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { LoadStatus } from '@/screens/library/LoadStatus'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
+import { SaveErrorNotice } from '@/screens/shared/SaveErrorNotice'
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'
+import { useSetting } from '@/screens/shared/useSetting'
 import { AutoPlaySetting } from './AutoPlaySetting'
 import { EmptySlotCard } from './EmptySlotCard'
 import { FilledSlotCard } from './FilledSlotCard'
@@ -21,6 +24,7 @@ export function GreetingsScreen(): ReactElement {
   const { greetings, library } = useRuntime()
   const items = useStore(greetings.store)
   const libraryStatus = useStore(library.store, ({ status }) => status)
+  const saveFailure = useSetting('saveFailure')
   const suggestions = {
     greeting: t('greetings.greeting.suggestion'),
     goodbye: t('greetings.goodbye.suggestion'),
@@ -57,7 +61,7 @@ export function GreetingsScreen(): ReactElement {
   }
   return (
     <>
-      <FormScreen>
+      <FormScreen footer={saveFailure && <SaveErrorNotice />}>
         <PlaybackFailureNotice />
         <Section title={t('greetings.greeting.title')}>
           {renderSlot('greeting')}
@@ -70,6 +74,8 @@ export function GreetingsScreen(): ReactElement {
           {renderSlot('goodbye')}
         </Section>
       </FormScreen>
+      {/* A change to a slot moves other controls under the finger. */}
+      <RepeatedTapBlocker key={`${items.greeting?.id}:${items.goodbye?.id}`} />
       {discardDialog}
     </>
   )

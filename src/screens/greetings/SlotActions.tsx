@@ -11,5 +11,10 @@ export function SlotActions({
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xxs },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    maxWidth: '100%',
+    gap: spacing.xxs,
+  },
 })
