@@ -59,3 +59,25 @@ test('moves the day heading when the first call of the day is deleted', async ({
   await expect(page.getByRole('button', { name: /Age/ })).toHaveText([/Age 2/])
   await expect(page.getByRole('heading', { name: 'Today' })).toBeInViewport()
 })
+
+test('ignores a repeated tap that lands on a replay button', async ({
+  page,
+  openApp,
+}) => {
+  await page.clock.install()
+  const app = await openApp({
+    isPremium: true,
+    history: [{ lines: ['Private'] }],
+  })
+  await page.getByRole('tab', { name: 'History' }).click()
+  await page.getByText('Private').waitFor()
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await page.getByText('Private').click()
+  await page.getByLabel('Delete call').waitFor({ state: 'attached' })
+  await page.clock.runFor(150)
+
+  await page.getByLabel('Play Private').click({ force: true })
+  await page.clock.runFor(1000)
+
+  expect(await app.getSpokenTexts()).toEqual([])
+})

@@ -32,6 +32,19 @@ test('during a call', async ({ page, openApp, captureScreenshot }) => {
   await captureScreenshot('history-session-empty')
 })
 
+test('French, during a call', async ({ page, openApp, captureScreenshot }) => {
+  const app = await openApp({
+    ...SAVED_CALLS,
+    languageTags: ['fr-FR'],
+    settings: { autoJoin: true },
+  })
+  await app.evaluate(({ callObserver }) => callObserver.connectCall())
+  await openHistory(page)
+  await captureScreenshot('history-french')
+  await page.getByRole('button', { name: /Is my prescription/ }).click()
+  await captureScreenshot('history-session-french')
+})
+
 test('plans and settings', async ({ page, openApp, captureScreenshot }) => {
   const settings = { keepHistory: false }
   for (const [state, options] of Object.entries({
@@ -40,7 +53,6 @@ test('plans and settings', async ({ page, openApp, captureScreenshot }) => {
     empty: { isPremium: true },
     off: { isPremium: true, settings },
     'off-saved': { ...SAVED_CALLS, settings },
-    french: { ...SAVED_CALLS, languageTags: ['fr-FR'] as [string] },
   })) {
     await openApp(options)
     await openHistory(page)

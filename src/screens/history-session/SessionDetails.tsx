@@ -2,9 +2,11 @@ import { useNavigation } from '@react-navigation/native'
 import { FlashList } from '@shopify/flash-list'
 import { useCallback, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { Notice } from '@/components/Notice'
+import { RepeatedTapBlocker } from '@/components/RepeatedTapBlocker'
 import { SkeletonRows } from '@/components/SkeletonRows'
 import type { SpokenLine } from '@/features/history/HistorySession'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -76,7 +78,7 @@ export function SessionDetails({
     <>
       {deletion.failureNotice}
       <PlaybackFailureNotice />
-      {isInCall && (
+      {isInCall && session.lines.length > 0 && (
         <Notice
           tone="success"
           icon="phone-call"
@@ -94,8 +96,15 @@ export function SessionDetails({
           />
         }
         ListEmptyComponent={NoLinesState}
+        contentContainerStyle={styles.content}
       />
+      {/* A repeated tap on the session's row must not replay a line aloud. */}
+      <RepeatedTapBlocker />
       <DeletionDialog deletion={deletion} />
     </>
   )
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+})
