@@ -10,6 +10,7 @@ import type { StackScreenProps } from '@/navigation/types'
 import { StopButton } from '@/screens/shared/StopButton'
 import { splitPages } from '@/screens/talk/transcript/textPages'
 import { useFontScale } from '@/screens/talk/useFontScale'
+import { createTapGuard } from '@/utils/createTapGuard'
 import { getLargeFontSize } from './getLargeFontSize'
 
 const LINE_HEIGHT_RATIO = 1.2
@@ -20,6 +21,7 @@ export function LargeTextScreen({
   const { t } = useTranslation()
   const { width, height } = useWindowDimensions()
   const [isFlipped, setIsFlipped] = useState(false)
+  const [acceptTap] = useState(createTapGuard)
   const { text } = route.params
   const pages = useMemo(() => splitPages(text), [text])
   const fontSize = getLargeFontSize(pages[0] ?? '', {
@@ -27,6 +29,10 @@ export function LargeTextScreen({
     height,
     fontScale: useFontScale(),
   })
+
+  function toggleFlip(): void {
+    if (acceptTap('flip')) setIsFlipped(!isFlipped)
+  }
 
   return (
     <Screen variant="stack" contentStyle={styles.content}>
@@ -56,7 +62,7 @@ export function LargeTextScreen({
           label={t(
             isFlipped ? 'talk.largeText.flipBack' : 'talk.largeText.flip'
           )}
-          onPress={() => setIsFlipped(!isFlipped)}
+          onPress={toggleFlip}
           style={styles.fill}
         />
         <StopButton size={sizes.largeControl} />

@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Chip } from '@/components/Chip'
+import { RepeatedTapBlocker } from '@/components/RepeatedTapBlocker'
 import { spacing } from '@/components/theme/tokens'
 import type { ModalController } from '@/components/useModal'
 import type { Line } from '@/features/playback/Line'
@@ -53,6 +54,8 @@ export function LineMenu({ menu }: LineMenuProps): ReactElement | null {
           onSpell={setWords}
         />
       )}
+      {/* A repeated tap must not speak the row or word under the finger. */}
+      <RepeatedTapBlocker key={words ? 'words' : 'actions'} />
     </PlaybackSheet>
   )
 }
