@@ -13,9 +13,17 @@ import { useFontScale } from '../useFontScale'
 /** More typed text than this is omitted, to show what the suggestion adds. */
 const MAX_TYPED_PREFIX_LENGTH = 10
 
-export function LineSuggestion({ line }: { line: string }): ReactElement {
+interface LineSuggestionProps {
+  line: string
+  onPress: () => void
+}
+
+export function LineSuggestion({
+  line,
+  onPress,
+}: LineSuggestionProps): ReactElement {
   const { t } = useTranslation()
-  const { composer, services } = useRuntime()
+  const { composer } = useRuntime()
   const fontScale = useFontScale()
   const wordIndex = useStore(
     composer.store,
@@ -23,23 +31,18 @@ export function LineSuggestion({ line }: { line: string }): ReactElement {
   )
   const label =
     wordIndex * fontScale > MAX_TYPED_PREFIX_LENGTH
-      ? `… ${line.slice(wordIndex)}`
+      ? `…\u00A0${line.slice(wordIndex)}`
       : line
   const lineCount = Math.floor(
     getRowHeight(fontScale) / (typography.captionStrong.lineHeight * fontScale)
   )
-
-  function selectLine(): void {
-    composer.replaceDraft(line)
-    services.haptics.triggerFeedback('selection')
-  }
 
   return (
     <PressableSurface
       aria-label={t('talk.suggestions.line', { line })}
       color="accentTint"
       pressedColor="accentTintPressed"
-      onPress={selectLine}
+      onPress={onPress}
       style={styles.suggestion}
     >
       <AppText

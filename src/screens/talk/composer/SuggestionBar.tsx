@@ -1,12 +1,13 @@
-import { Fragment, type ReactElement } from 'react'
+import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
 import { AppText } from '@/components/AppText'
 import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { sizes, spacing } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { createTapGuard } from '@/utils/createTapGuard'
 import { getRowHeight } from '../getTalkLayout'
 import { useFontScale } from '../useFontScale'
 import { LineSuggestion } from './LineSuggestion'
@@ -20,38 +21,59 @@ export function SuggestionBar(): ReactElement {
   const styles = useStyles()
   const { words, line } = useStore(composer.suggestionStore)
   const height = getRowHeight(useFontScale()) + BORDER_WIDTH
+  const [acceptTap] = useState(createTapGuard)
 
-  function selectWord(word: string): void {
-    composer.insertWord(word)
+  function selectSuggestion(editDraft: () => void): void {
+    // A repeated tap would land on a new suggestion that the user has not read.
+    if (!acceptTap('suggestion')) return
+    editDraft()
     services.haptics.triggerFeedback('selection')
   }
 
+  const wordButtons = words.map((word, index) => (
+    // Keyed by index, so that a keystroke reuses the native views.
+    <Fragment key={index}>
+      {index > 0 && <View style={styles.separator} />}
+      <PressableSurface
+        aria-label={t('talk.suggestions.word', { word })}
+        pressedColor="accentTintPressed"
+        onPress={() => selectSuggestion(() => composer.insertWord(word))}
+        style={[styles.word, line === null && styles.equalWidth]}
+      >
+        <AppText
+          variant={line === null ? 'bodyStrong' : 'label'}
+          color="accentText"
+          numberOfLines={1}
+          ellipsizeMode="head"
+          adjustsFontSizeToFit
+          minimumFontScale={0.7}
+        >
+          {word}
+        </AppText>
+      </PressableSurface>
+    </Fragment>
+  ))
+
+  if (line === null)
+    return <View style={[styles.bar, { height }]}>{wordButtons}</View>
+
   return (
     <View style={[styles.bar, { height }]}>
-      {words.map((word, index) => (
-        // Keyed by index, so that a keystroke reuses the native views.
-        <Fragment key={index}>
-          {index > 0 && <View style={styles.separator} />}
-          <PressableSurface
-            aria-label={t('talk.suggestions.word', { word })}
-            pressedColor="accentTintPressed"
-            onPress={() => selectWord(word)}
-            style={[styles.word, line === null && styles.equalWidth]}
-          >
-            <AppText
-              variant={line === null ? 'bodyStrong' : 'label'}
-              color="accentText"
-              numberOfLines={1}
-              ellipsizeMode="head"
-              adjustsFontSizeToFit
-              minimumFontScale={0.7}
-            >
-              {word}
-            </AppText>
-          </PressableSurface>
-        </Fragment>
-      ))}
-      {line !== null && <LineSuggestion line={line} />}
+      {/* Beside a line, three truncated words would all be unreadable. */}
+      <ScrollView
+        // The key resets the scroll offset for new words.
+        key={words.join()}
+        horizontal
+        keyboardShouldPersistTaps="always"
+        showsHorizontalScrollIndicator={false}
+        style={styles.scrollingWords}
+      >
+        {wordButtons}
+      </ScrollView>
+      <LineSuggestion
+        line={line}
+        onPress={() => selectSuggestion(() => composer.replaceDraft(line))}
+      />
     </View>
   )
 }
@@ -68,11 +90,11 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.border,
   },
   word: {
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minWidth: sizes.minTouchTarget,
     paddingHorizontal: spacing.xs,
   },
-  equalWidth: { flexGrow: 1, flexBasis: 0 },
+  equalWidth: { flex: 1 },
+  scrollingWords: { flexGrow: 0 },
 }))
