@@ -22,6 +22,9 @@ import { SyncModule } from './sync/sync.module.js'
       inject: [serverConfig.KEY],
       useFactory: (config: ServerConfig) => ({
         pinoHttp: createLoggerOptions(config),
+        // configureApp mounts the request logger instead. This module's middleware uses
+        // AsyncLocalStorage, which slows every promise on Node 20.
+        forRoutes: [],
       }),
     }),
     TypeOrmModule.forRootAsync({

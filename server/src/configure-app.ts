@@ -2,7 +2,9 @@ import type { NestExpressApplication } from '@nestjs/platform-express'
 import type { NextFunction, Request, Response } from 'express'
 import helmet from 'helmet'
 import { Logger } from 'nestjs-pino'
+import { pinoHttp } from 'pino-http'
 import { type ServerConfig, serverConfig } from './config/server.config.js'
+import { createLoggerOptions } from './logging/logger.options.js'
 
 /** Node's default of 5 minutes would cut off a large upload on a slow connection. */
 const REQUEST_TIMEOUT_MS = 60 * 60_000
@@ -15,7 +17,7 @@ export function configureApp(app: NestExpressApplication): void {
   app.useLogger(app.get(Logger))
   app.set('trust proxy', config.TRUSTED_PROXY_COUNT)
   app.set('etag', false)
-  app.use(helmet(), disableCaching)
+  app.use(pinoHttp(createLoggerOptions(config)), helmet(), disableCaching)
 
   const server = app.getHttpServer()
   server.requestTimeout = REQUEST_TIMEOUT_MS

@@ -3,7 +3,6 @@ import {
   BadRequestException,
   Catch,
   type ExceptionFilter,
-  Logger,
   NotFoundException,
   ServiceUnavailableException,
 } from '@nestjs/common'
@@ -17,8 +16,6 @@ const DATABASE_RETRY_AFTER_SECONDS = 5
 /** Answers every error with an ErrorResponse, and logs the faults of the server. */
 @Catch()
 export class ApiExceptionFilter implements ExceptionFilter {
-  private readonly logger = new Logger(ApiExceptionFilter.name)
-
   catch(error: unknown, host: ArgumentsHost): void {
     const request = host.switchToHttp().getRequest<Request>()
     const response = host.switchToHttp().getResponse<Response>()
@@ -28,7 +25,7 @@ export class ApiExceptionFilter implements ExceptionFilter {
 
     const exception = toApiException(error)
     if (exception.getStatus() >= 500) {
-      this.logger.error({ err: error }, 'Request failed')
+      request.log.error({ err: error }, 'Request failed')
     }
     if (response.headersSent || response.destroyed) {
       return
