@@ -31,7 +31,7 @@ export function LineSuggestion({
   )
   const label =
     wordIndex * fontScale > MAX_TYPED_PREFIX_LENGTH
-      ? `…\u00A0${line.slice(wordIndex)}`
+      ? `…${line.slice(wordIndex)}`
       : line
   const lineCount = Math.floor(
     getRowHeight(fontScale) / (typography.captionStrong.lineHeight * fontScale)
