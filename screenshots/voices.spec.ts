@@ -48,6 +48,7 @@ test('list', async ({ page, openApp, captureScreenshot }) => {
   await scrollToVoice(page, /^Evan,/)
   await page.getByRole('button', { name: 'Preview Ava' }).click()
   await captureScreenshot('voices-premium-preview')
+  await app.evaluate(({ speechSynthesizer }) => speechSynthesizer.emitFinish())
   await clickButton(page, 'Language: English')
   await captureScreenshot('voices-languages')
   await clickButton(page, 'Close')

@@ -10,6 +10,7 @@ import { spacing } from '@/components/theme/tokens'
 import { useModal } from '@/components/useModal'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SaveErrorNotice } from '@/screens/shared/SaveErrorNotice'
+import { useSetting } from '@/screens/shared/useSetting'
 import { FallbackNotice } from './FallbackNotice'
 import { LanguageFilter } from './LanguageFilter'
 import { MoreVoicesSheet } from './MoreVoicesSheet'
@@ -22,6 +23,7 @@ export function VoicesScreen(): ReactElement {
   const { t } = useTranslation()
   const { voices } = useRuntime()
   const catalog = useVoiceCatalog()
+  const saveFailure = useSetting('saveFailure')
   const moreVoicesSheet = useModal()
   const defaultOption = useMemo(
     () => ({
@@ -70,7 +72,11 @@ export function VoicesScreen(): ReactElement {
           </RowGroup>
         }
       />
-      <SaveErrorNotice />
+      {saveFailure && (
+        <View style={styles.saveError}>
+          <SaveErrorNotice />
+        </View>
+      )}
       <MoreVoicesSheet modal={moreVoicesSheet} />
     </Screen>
   )
@@ -78,4 +84,5 @@ export function VoicesScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   column: { gap: spacing.md },
+  saveError: { paddingBottom: spacing.md },
 })
