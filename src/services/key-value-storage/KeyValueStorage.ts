@@ -1,6 +1,6 @@
 export interface KeyValueStorage {
   getItem: (key: string) => Promise<string | null>
-  /** Writes are applied in call order. */
+  /** Applied in call order. Rejects with a `StorageFullError` on a full disk. */
   setItem: (key: string, value: string) => Promise<void>
   getAllKeys: () => Promise<string[]>
 }

@@ -1,4 +1,6 @@
 import { NativeModules } from 'react-native'
+import '@dev/native-mocks/nativeFileSystem'
+import { StorageFullError } from '@/services/StorageFullError'
 import { waitForDelay } from '@/utils/waitForDelay'
 
 const values = new Map()
@@ -45,4 +47,9 @@ it('continues after a failed write', async () => {
   waitBeforeWrite.mockRejectedValueOnce(new Error('EIO'))
   await expect(storage.setItem('rate', '1')).rejects.toThrow('EIO')
   expect(await storage.getItem('rate')).toBeNull()
+})
+
+it('reports a full disk', async () => {
+  waitBeforeWrite.mockRejectedValueOnce(new Error('ENOSPC'))
+  await expect(storage.setItem('rate', '1')).rejects.toThrow(StorageFullError)
 })

@@ -1,4 +1,5 @@
 import { createAsyncStorage } from '@react-native-async-storage/async-storage'
+import { rethrowWriteError } from '@/services/file-storage/fileOperations'
 import { createMutex } from '@/utils/createMutex'
 import type { KeyValueStorage } from './KeyValueStorage'
 
@@ -12,7 +13,8 @@ export function createDeviceKeyValueStorage(): KeyValueStorage {
 
   return {
     getItem: (key) => waitForWrites().then(() => storage.getItem(key)),
-    setItem: (key, value) => runExclusive(() => storage.setItem(key, value)),
+    setItem: (key, value) =>
+      runExclusive(() => storage.setItem(key, value)).catch(rethrowWriteError),
     getAllKeys: () => waitForWrites().then(() => storage.getAllKeys()),
   }
 }
