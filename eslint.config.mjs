@@ -1,9 +1,9 @@
 import js from '@eslint/js'
+import { defineConfig, globalIgnores } from 'eslint/config'
 import prettier from 'eslint-config-prettier'
 import { importX } from 'eslint-plugin-import-x'
 import jest from 'eslint-plugin-jest'
 import reactHooks from 'eslint-plugin-react-hooks'
-import { defineConfig, globalIgnores } from 'eslint/config'
 import globals from 'globals'
 import tseslint from 'typescript-eslint'
 import { HERMES_RULES } from './eslint/hermesRules.mjs'
@@ -24,6 +24,17 @@ export default defineConfig(
     rules: {
       eqeqeq: 'error',
       'import-x/no-duplicates': 'error',
+      'import-x/order': [
+        'error',
+        {
+          groups: ['builtin', 'external', 'internal', 'parent', 'sibling'],
+          // A native mock must be registered before the service that loads it.
+          pathGroups: [
+            { pattern: '@dev/**', group: 'internal', position: 'before' },
+          ],
+          alphabetize: { order: 'asc', caseInsensitive: true },
+        },
+      ],
       'no-nested-ternary': 'error',
     },
   },

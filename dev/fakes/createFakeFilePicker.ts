@@ -1,11 +1,11 @@
 import type { FilePicker, PickedFile } from '@/services/file-picker/FilePicker'
-import { createFakeFileStorage } from './createFakeFileStorage'
-import { createFaultInjector, type FaultControls } from './createFaultInjector'
 import {
   AUDIO_FORMATS,
   createAudioBytes,
   type SyntheticAudioFormat,
 } from './audio/syntheticAudio'
+import { createFakeFileStorage } from './createFakeFileStorage'
+import { createFaultInjector, type FaultControls } from './createFaultInjector'
 
 export interface FileSelection {
   name: string | null

@@ -24,7 +24,7 @@ const SAMPLE_PHRASES: PhraseSeed[] = [
   },
   {
     label: 'Thanks and goodbye',
-    text: 'Thank you for your help. Goodbye!',
+    text: 'That was a great help. Goodbye!',
     category: 'goodbye',
   },
 ]

@@ -8,7 +8,7 @@ const GREETING: LineSeed = {
 }
 const GOODBYE: LineSeed = {
   kind: 'phrase',
-  text: 'Thank you for your help. Goodbye!',
+  text: 'That was a great help. Goodbye!',
 }
 
 export const SAMPLE_HISTORY: SessionSeed[] = [

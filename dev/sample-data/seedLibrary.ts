@@ -1,6 +1,6 @@
 import { v4 as createUuid } from 'uuid'
-import type { FakeServices } from '@dev/fakes/FakeServices'
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
+import type { FakeServices } from '@dev/fakes/FakeServices'
 import { createEnqueueStatement } from '@/database/syncOutbox'
 import { createLibraryStorage } from '@/features/library/createLibraryStorage'
 import { getRecordingPath } from '@/features/library/itemProperties'

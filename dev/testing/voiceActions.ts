@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native'
+import type { FakeServices } from '@dev/fakes/FakeServices'
 import type {
   VoiceInfo,
   VoiceQuality,
 } from '@/services/speech-synthesizer/SpeechSynthesizer'
-import type { FakeServices } from '@dev/fakes/FakeServices'
 import { advanceTime } from './libraryActions'
 import type { RenderAppOptions, RenderedApp } from './renderApp'
 import { renderTab } from './tabActions'

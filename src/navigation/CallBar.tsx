@@ -13,7 +13,7 @@ import { iconSizes, radii, sizes, spacing } from '@/components/theme/tokens'
 import { formatDuration } from '@/i18n/formatDuration'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { StopButton } from '@/screens/shared/StopButton'
-import { useElapsedSeconds } from '@/screens/talk/banner/useElapsedSeconds'
+import { useElapsedSeconds } from '@/screens/shared/useElapsedSeconds'
 
 /** A component of its own, so that a tick renders nothing else. */
 function CallTimer({ startedAt }: { startedAt: string }): ReactElement {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { ContentColumn } from '@/components/ContentColumn'
 import { spacing } from '@/components/theme/tokens'
-import { PendingGreeting } from '@/screens/talk/transcript/PendingGreeting'
+import { PendingGreeting } from '@/screens/shared/PendingGreeting'
 
 /**
  * Keeps the Greeting cancellable when Auto-Join stays on a screen with unsaved

@@ -9,11 +9,11 @@ import {
 } from '../browser/browserServiceOptions'
 import { loadSqlJs } from '../browser/loadSqlJs'
 import { waitForNextTask } from '../browser/waitForNextTask'
+import { getUrlOption } from '../urlOptions'
 import { createAppHost } from './createAppHost'
 import { loadSharedAccounts } from './loadSharedAccounts'
 import { persistDevice } from './persistDevice'
 import { DEVICE_READY_EVENT, type PreviewDevice } from './PreviewDevice'
-import { getUrlOption } from '../urlOptions'
 
 export async function startPreviewDevice(root: Root): Promise<void> {
   const services = createFakeServices({

@@ -2,11 +2,11 @@ import { addMinutes } from 'date-fns/addMinutes'
 import { subDays } from 'date-fns/subDays'
 import type { ReactNode } from 'react'
 import { useStore } from 'zustand'
+import type { BillingAccountState } from '@dev/fakes/createFakeBilling'
 import {
   readCachedEntitlement,
   writeCachedEntitlement,
 } from '@/features/premium/entitlementCache'
-import type { BillingAccountState } from '@dev/fakes/createFakeBilling'
 import type { PreviewDevice } from '../device/PreviewDevice'
 import { Buttons, Section, StateCheckbox, StateSelect } from './controls'
 

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react'
 import type { PreviewDevice } from '../device/PreviewDevice'
 import { URL_OPTIONS } from '../urlOptions'
-import { CallAudioSection, CallSection } from './CallSections'
 import { BillingSection, SyncSection } from './AccountSections'
+import { CallAudioSection, CallSection } from './CallSections'
 import { Select } from './controls'
 import { DeviceFrame } from './DeviceFrame'
 import { DeviceSection, StorageSection } from './DeviceSections'
-import { OutputSection } from './OutputSection'
 import { RecordingSection, SpeechSection } from './MediaSections'
+import { OutputSection } from './OutputSection'
 
 export function PreviewPage(): ReactNode {
   const [firstDevice, setFirstDevice] = useState<PreviewDevice>()

@@ -3,12 +3,12 @@ import type { Settings } from '@/features/settings/createSettings'
 import type { Voices } from '@/features/voices/createVoices'
 import type { AudioDelivery } from '@/services/audio-output/AudioOutput'
 import type { Services } from '@/services/Services'
+import { createTapGuard } from '@/utils/createTapGuard'
 import {
   combineSubscriptions,
   createEmitter,
   type Unsubscribe,
 } from '@/utils/subscriptions'
-import { createTapGuard } from '@/utils/createTapGuard'
 import { createPlaybackQueue } from './createPlaybackQueue'
 import { createSteps, type StepContext } from './createSteps'
 import { createTranscript, type Transcript } from './createTranscript'

@@ -4,7 +4,7 @@ import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
 import { Section } from '@/components/Section'
 import { config } from '@/config'
-import { useProviderNames } from '@/screens/legal/useProviderNames'
+import { useProviderNames } from '@/screens/shared/useProviderNames'
 
 const TOPIC_ICONS = {
   typing: 'shield-check',

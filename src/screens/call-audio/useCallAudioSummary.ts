@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next'
-import { useInjectionPermission } from './useInjectionPermission'
+import { useInjectionPermission } from '@/screens/shared/useInjectionPermission'
 
 /** Returns the translated status for a row that opens the Call audio screen. */
 export function useCallAudioSummary(): string {

@@ -9,12 +9,12 @@ import { useModal } from '@/components/useModal'
 import type { PauseCause } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
+import { useCloudName } from '@/screens/shared/useCloudName'
 import { usePendingAction } from '@/screens/shared/usePendingAction'
 import { DeleteCopyDialog } from './DeleteCopyDialog'
 import { FailedItemsSection } from './FailedItemsSection'
 import { SyncScopeSection } from './SyncScopeSection'
 import { SyncStatusCard } from './SyncStatusCard'
-import { useCloudName } from './useCloudName'
 
 type DeletionResult = PauseCause | 'deleted'
 

@@ -4,7 +4,7 @@ import { useStore } from 'zustand'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import type { ModalState } from '@/components/useModal'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useCloudName } from './useCloudName'
+import { useCloudName } from '@/screens/shared/useCloudName'
 
 interface DeleteCopyDialogProps {
   modal: ModalState

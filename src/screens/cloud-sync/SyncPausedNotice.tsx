@@ -5,7 +5,7 @@ import { useStore } from 'zustand'
 import { Notice } from '@/components/Notice'
 import { isAccountChange } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useCloudName } from './useCloudName'
+import { useCloudName } from '@/screens/shared/useCloudName'
 import { useSyncAction } from './useSyncAction'
 
 /** Renders nothing unless sync is paused. */

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next'
 import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
 import { Section } from '@/components/Section'
-import { useCloudName } from './useCloudName'
+import { useCloudName } from '@/screens/shared/useCloudName'
 
 const SCOPES = [
   { name: 'library', icon: 'library-big' },

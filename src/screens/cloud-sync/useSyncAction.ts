@@ -1,7 +1,10 @@
 import { useTranslation } from 'react-i18next'
 import type { PauseCause } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { usePendingAction, type PendingAction } from '@/screens/shared/usePendingAction'
+import {
+  usePendingAction,
+  type PendingAction,
+} from '@/screens/shared/usePendingAction'
 
 /** The tap that starts a cycle. It first asks for cloud access when that is the cause. */
 export function useSyncAction(

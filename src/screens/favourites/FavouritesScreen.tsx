@@ -8,7 +8,7 @@ import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme/tokens'
 import type { StackScreenProps } from '@/navigation/types'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { LoadStatus } from '@/screens/library/LoadStatus'
+import { LoadStatus } from '@/screens/shared/library/LoadStatus'
 import { FavouriteList } from './FavouriteList'
 
 export function FavouritesScreen({

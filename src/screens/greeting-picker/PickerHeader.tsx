@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native'
 import { IconButton } from '@/components/IconButton'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { spacing } from '@/components/theme/tokens'
-import { LibrarySearchField } from '@/screens/library/LibrarySearchField'
-import type { LibraryFilter } from '@/screens/library/useLibraryFilter'
+import { LibrarySearchField } from '@/screens/shared/library/LibrarySearchField'
+import type { LibraryFilter } from '@/screens/shared/library/useLibraryFilter'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 
 const ITEM_TYPES = ['phrase', 'recording'] as const

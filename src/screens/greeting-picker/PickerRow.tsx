@@ -7,8 +7,8 @@ import { getItemTitle } from '@/features/library/itemProperties'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { formatRecordingDetails } from '@/screens/library/formatRecording'
-import { ItemBadges } from '@/screens/library/ItemBadges'
+import { formatRecordingDetails } from '@/screens/shared/library/formatRecording'
+import { ItemBadges } from '@/screens/shared/library/ItemBadges'
 import { usePreview } from '@/screens/shared/usePreview'
 
 interface PickerRowProps {

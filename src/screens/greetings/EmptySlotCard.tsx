@@ -12,8 +12,8 @@ import type { GreetingSlot } from '@/features/greetings/GreetingSlot'
 import { phraseInputSchema } from '@/features/phrases/phraseInput'
 import { PREMIUM_LIMITS } from '@/features/premium/limits'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useEditorCommit } from '@/screens/library/editing/useEditorCommit'
-import { WriteFailureNotice } from '@/screens/library/editing/WriteFailureNotice'
+import { useEditorCommit } from '@/screens/shared/editing/useEditorCommit'
+import { WriteFailureNotice } from '@/screens/shared/editing/WriteFailureNotice'
 import { SlotActions } from './SlotActions'
 
 interface EmptySlotCardProps {

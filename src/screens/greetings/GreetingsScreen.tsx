@@ -10,7 +10,7 @@ import {
   type GreetingSlot,
 } from '@/features/greetings/GreetingSlot'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { LoadStatus } from '@/screens/library/LoadStatus'
+import { LoadStatus } from '@/screens/shared/library/LoadStatus'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 import { SaveErrorNotice } from '@/screens/shared/SaveErrorNotice'
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'

@@ -6,7 +6,7 @@ import { ScrollScreen } from '@/components/ScrollScreen'
 import { spacing } from '@/components/theme/tokens'
 import { config } from '@/config'
 import type { StackScreenProps } from '@/navigation/types'
-import { useProviderNames } from './useProviderNames'
+import { useProviderNames } from '@/screens/shared/useProviderNames'
 
 const SECTION_KEYS = {
   privacy: [

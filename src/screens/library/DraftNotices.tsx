@@ -6,7 +6,7 @@ import { useStore } from 'zustand'
 import { Notice } from '@/components/Notice'
 import { spacing } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { formatClipDuration } from './formatRecording'
+import { formatClipDuration } from '@/screens/shared/library/formatRecording'
 
 /** Offers each unsaved recording for review, whatever the plan's limits. */
 export function DraftNotices(): ReactElement | null {

@@ -7,9 +7,9 @@ import { IconButton } from '@/components/IconButton'
 import { ScreenTitle } from '@/components/ScreenTitle'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { spacing } from '@/components/theme/tokens'
-import { LibrarySearchField } from './LibrarySearchField'
-import type { ItemCreation } from './useItemCreation'
-import type { LibraryFilter } from './useLibraryFilter'
+import { LibrarySearchField } from '@/screens/shared/library/LibrarySearchField'
+import type { ItemCreation } from '@/screens/shared/library/useItemCreation'
+import type { LibraryFilter } from '@/screens/shared/library/useLibraryFilter'
 
 interface LibraryHeaderProps {
   filter: LibraryFilter

@@ -10,9 +10,9 @@ import { getItemTitle } from '@/features/library/itemProperties'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { formatRecordingDetails } from '@/screens/shared/library/formatRecording'
+import { ItemBadges } from '@/screens/shared/library/ItemBadges'
 import { SpeakButton } from '@/screens/shared/SpeakButton'
-import { formatRecordingDetails } from './formatRecording'
-import { ItemBadges } from './ItemBadges'
 
 export interface RowActions {
   onToggleFavourite: (item: LibraryItem) => void

@@ -7,8 +7,8 @@ import { Card } from '@/components/Card'
 import { spacing } from '@/components/theme/tokens'
 import { UsageMeter } from '@/components/UsageMeter'
 import { FREE_LIMITS } from '@/features/premium/limits'
+import type { LibraryFilter } from '@/screens/shared/library/useLibraryFilter'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
-import type { LibraryFilter } from './useLibraryFilter'
 
 interface UsageCardProps {
   filter: LibraryFilter

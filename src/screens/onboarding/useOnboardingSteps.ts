@@ -1,6 +1,6 @@
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useInjectionPermission } from '@/screens/call-audio/useInjectionPermission'
-import { useIsPersonalVoiceSupported } from '@/screens/voices/useVoicesState'
+import { useInjectionPermission } from '@/screens/shared/useInjectionPermission'
+import { useIsPersonalVoiceSupported } from '@/screens/shared/useVoicesState'
 
 interface CardStep {
   name: 'typing' | 'speaking' | 'calls' | 'speakerCalls'

@@ -9,7 +9,7 @@ import { useRuntime } from '@/runtime/RuntimeContext'
 import {
   useIsPersonalVoiceSupported,
   useVoicesState,
-} from '@/screens/voices/useVoicesState'
+} from '@/screens/shared/useVoicesState'
 
 interface Benefit {
   icon: IconName

@@ -1,7 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { milliseconds } from 'date-fns/milliseconds'
 import { AccessibilityInfo } from 'react-native'
-import { config } from '@/config'
 import { MONTHLY_PLAN } from '@dev/fakes/createFakeBilling'
 import {
   advanceTime,
@@ -15,6 +14,7 @@ import {
   pressRadio,
   renderVoices,
 } from '@dev/testing/voiceActions'
+import { config } from '@/config'
 
 jest.useFakeTimers()
 afterEach(() => jest.restoreAllMocks())

@@ -5,11 +5,11 @@ import { Button } from '@/components/Button'
 import { SkeletonRows } from '@/components/SkeletonRows'
 import { spacing } from '@/components/theme/tokens'
 import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
+import { usePlans } from '@/screens/shared/usePlans'
 import { PaywallLinks } from './PaywallLinks'
 import { PlanCard } from './PlanCard'
 import { RenewalTerms } from './RenewalTerms'
 import type { Checkout } from './useCheckout'
-import { usePlans } from './usePlans'
 
 const OUTCOME_NOTICE_PROPS = {
   pending: { tone: 'info', icon: 'clock' },

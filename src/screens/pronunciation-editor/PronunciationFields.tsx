@@ -6,8 +6,8 @@ import {
   MAX_PRONUNCIATION_LENGTH,
   type Pronunciation,
 } from '@/features/settings/settingsSchema'
-import { PreviewAccessory } from '@/screens/typing/PreviewAccessory'
-import { ValidatedTextField } from '@/screens/typing/ValidatedTextField'
+import { PreviewAccessory } from '@/screens/shared/editing/PreviewAccessory'
+import { ValidatedTextField } from '@/screens/shared/editing/ValidatedTextField'
 
 // Autocorrect would replace names and phonetic spellings.
 const FIELD_PROPS = {

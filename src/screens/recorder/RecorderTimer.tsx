@@ -8,7 +8,7 @@ import { radii, spacing } from '@/components/theme/tokens'
 import { FREE_LIMITS } from '@/features/premium/limits'
 import type { Recorder } from '@/features/recordings/recorder/Recorder'
 import { formatDuration } from '@/i18n/formatDuration'
-import { formatClipDuration } from '@/screens/library/formatRecording'
+import { formatClipDuration } from '@/screens/shared/library/formatRecording'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
 
 interface RecorderTimerProps {

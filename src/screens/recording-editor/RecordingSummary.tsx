@@ -6,7 +6,7 @@ import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import type { Recording } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
-import { formatRecordingDetails } from '@/screens/library/formatRecording'
+import { formatRecordingDetails } from '@/screens/shared/library/formatRecording'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 import { PreviewButton } from '@/screens/shared/PreviewButton'
 

@@ -8,7 +8,7 @@ import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { getDateLocale } from '@/i18n/formatDate'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { usePlans } from '@/screens/paywall/usePlans'
+import { usePlans } from '@/screens/shared/usePlans'
 import { PlanHeader } from './PlanHeader'
 
 export function PremiumPlanCard(): ReactElement {

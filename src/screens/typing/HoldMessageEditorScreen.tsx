@@ -14,11 +14,11 @@ import {
 } from '@/features/library/textSchemas'
 import { MAX_HOLD_MESSAGE_LENGTH } from '@/features/settings/settingsSchema'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { PreviewAccessory } from '@/screens/shared/editing/PreviewAccessory'
+import { ValidatedTextField } from '@/screens/shared/editing/ValidatedTextField'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 import { useDiscardGuard } from '@/screens/shared/useDiscardGuard'
 import { useSetting } from '@/screens/shared/useSetting'
-import { PreviewAccessory } from './PreviewAccessory'
-import { ValidatedTextField } from './ValidatedTextField'
 
 const holdMessageFormSchema = z.object({
   text: sanitizedTextSchema.min(1).max(MAX_HOLD_MESSAGE_LENGTH),

@@ -8,8 +8,8 @@ import { Card } from '@/components/Card'
 import { IconCircle } from '@/components/IconCircle'
 import { Section } from '@/components/Section'
 import { spacing } from '@/components/theme/tokens'
+import { PreviewUnavailableNotice } from '@/screens/shared/PreviewUnavailableNotice'
 import { useSetting } from '@/screens/shared/useSetting'
-import { PreviewUnavailableNotice } from '@/screens/voices/PreviewUnavailableNotice'
 import { TypingOptions } from './TypingOptions'
 
 function AddWordButton(): ReactElement {

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Notice } from '@/components/Notice'
-import { useVoicesState } from './useVoicesState'
+import { useVoicesState } from '@/screens/shared/useVoicesState'
 
 export function FallbackNotice(): ReactElement | null {
   const { t } = useTranslation()

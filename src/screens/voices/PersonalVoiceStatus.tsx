@@ -8,7 +8,7 @@ import { RowGroup } from '@/components/RowGroup'
 import { sizes, spacing } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SystemRequestButton } from '@/screens/shared/SystemRequestButton'
-import { useVoicesState } from './useVoicesState'
+import { useVoicesState } from '@/screens/shared/useVoicesState'
 
 /** Explains why no Personal Voice is listed, and offers the next step. */
 export function PersonalVoiceStatus(): ReactElement {

@@ -7,11 +7,14 @@ import { SectionLabel } from '@/components/SectionLabel'
 import { spacing } from '@/components/theme/tokens'
 import { groupVoices } from '@/features/voices/groupVoices'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
+import {
+  useIsPersonalVoiceSupported,
+  useVoicesState,
+} from '@/screens/shared/useVoicesState'
 import { createListItems, type VoiceListItem } from './createListItems'
 import { PersonalVoiceStatus } from './PersonalVoiceStatus'
 import type { VoiceCatalog } from './useVoiceCatalog'
 import { useVoiceSelection, type SelectVoice } from './useVoiceSelection'
-import { useIsPersonalVoiceSupported, useVoicesState } from './useVoicesState'
 import { VoiceListPlaceholder } from './VoiceListPlaceholder'
 import { VoiceRow, type DefaultOption } from './VoiceRow'
 

@@ -4,7 +4,7 @@ import { EmptyState } from '@/components/EmptyState'
 import { SkeletonRows } from '@/components/SkeletonRows'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SystemRequestButton } from '@/screens/shared/SystemRequestButton'
-import { useVoicesState } from './useVoicesState'
+import { useVoicesState } from '@/screens/shared/useVoicesState'
 
 export function VoiceListPlaceholder(): ReactElement {
   const { t } = useTranslation()

@@ -5,9 +5,9 @@ import { ListRow } from '@/components/ListRow'
 import { resolveVoice } from '@/features/voices/resolveVoice'
 import type { StackScreenProps } from '@/navigation/types'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
+import { useVoicesState } from '@/screens/shared/useVoicesState'
 import { formatVoiceSummary } from './formatVoice'
 import { useVoiceDescriptions } from './useVoiceDescriptions'
-import { useVoicesState } from './useVoicesState'
 
 interface VoiceOverrideRowProps {
   /** Null speaks the phrase with the voice in use. */

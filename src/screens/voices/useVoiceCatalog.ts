@@ -5,8 +5,8 @@ import {
   type VoiceLanguage,
 } from '@/features/voices/listVoiceLanguages'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { useVoicesState } from '@/screens/shared/useVoicesState'
 import { useVoiceDescriptions } from './useVoiceDescriptions'
-import { useVoicesState } from './useVoicesState'
 
 export interface VoiceCatalog {
   voices: VoiceDescription[]

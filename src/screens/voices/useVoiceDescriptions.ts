@@ -4,7 +4,7 @@ import {
   type VoiceDescription,
 } from '@/features/voices/describeVoices'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useVoicesState } from './useVoicesState'
+import { useVoicesState } from '@/screens/shared/useVoicesState'
 
 /** Empty until the voice list has loaded. */
 export function useVoiceDescriptions(): VoiceDescription[] {

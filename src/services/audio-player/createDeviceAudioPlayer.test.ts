@@ -6,8 +6,8 @@ import {
   nativeSession,
   resetNativeSession,
 } from '@dev/native-mocks/nativeCallAudio'
-import { createAudioSession } from '@/services/audio-output/createAudioSession'
 import { disk, resetDisk, seedFile } from '@dev/native-mocks/nativeFileSystem'
+import { createAudioSession } from '@/services/audio-output/createAudioSession'
 import { createDeviceAudioPlayer } from './createDeviceAudioPlayer'
 
 let contexts

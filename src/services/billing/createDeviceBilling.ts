@@ -1,6 +1,6 @@
+import { config } from '@/config'
 import NativeBilling, { type StoreProduct } from '@modules/specs/NativeBilling'
 import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
-import { config } from '@/config'
 import type { Billing, Entitlement, Plan, PurchaseResult } from './Billing'
 
 const PERIODS_BY_DURATION: Record<string, Plan['period']> = {

@@ -1,6 +1,6 @@
 import { Platform } from 'react-native'
-import NativeCallAudio from '@modules/specs/NativeCallAudio'
 import { POLL_INTERVAL_MS } from '@/services/app-lifecycle/startForegroundPolling'
+import NativeCallAudio from '@modules/specs/NativeCallAudio'
 import { createDeviceCallAudio } from './createDeviceCallAudio'
 
 jest.mock('@modules/specs/NativeCallAudio', () => ({

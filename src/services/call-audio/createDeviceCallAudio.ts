@@ -1,12 +1,12 @@
 import { Platform } from 'react-native'
 import { shallow } from 'zustand/vanilla/shallow'
+import { createDeviceAppLifecycle } from '@/services/app-lifecycle/createDeviceAppLifecycle'
+import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
+import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions'
 import NativeCallAudio, {
   type AudioStatus,
 } from '@modules/specs/NativeCallAudio'
 import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
-import { createDeviceAppLifecycle } from '@/services/app-lifecycle/createDeviceAppLifecycle'
-import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
-import { combineSubscriptions, type Unsubscribe } from '@/utils/subscriptions'
 import type { CallAudio, CallAudioStatus } from './CallAudio'
 
 /** Earlier Android versions report no switch between earpiece and speaker. */

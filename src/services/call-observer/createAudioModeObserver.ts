@@ -1,13 +1,13 @@
 import { v4 as createUuid } from 'uuid'
+import type { AppLifecycle } from '@/services/app-lifecycle/AppLifecycle'
+import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
+import { combineSubscriptions, createEmitter } from '@/utils/subscriptions'
 import type {
   AudioMode,
   AudioModeEvent,
   Spec,
 } from '@modules/specs/NativeCallObserver'
 import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
-import type { AppLifecycle } from '@/services/app-lifecycle/AppLifecycle'
-import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
-import { combineSubscriptions, createEmitter } from '@/utils/subscriptions'
 import type { CallObserver, ObservedCall } from './CallObserver'
 
 /** Android: derives at most one call from the `AudioManager` mode. */

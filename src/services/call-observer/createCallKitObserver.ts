@@ -1,10 +1,10 @@
 import type CallKeep from 'react-native-callkeep'
-import NativeCallAudio from '@modules/specs/NativeCallAudio'
-import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
 import type { AppLifecycle } from '@/services/app-lifecycle/AppLifecycle'
 import { startForegroundPolling } from '@/services/app-lifecycle/startForegroundPolling'
 import { createMutex } from '@/utils/createMutex'
 import { combineSubscriptions, createEmitter } from '@/utils/subscriptions'
+import NativeCallAudio from '@modules/specs/NativeCallAudio'
+import { subscribeToModuleEvent } from '@modules/subscribeToModuleEvent'
 import type { CallObserver, ObservedCall } from './CallObserver'
 import { type CallSignals, createCallTracker } from './createCallTracker'
 

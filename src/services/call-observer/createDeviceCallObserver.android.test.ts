@@ -1,6 +1,6 @@
 import { AppState } from 'react-native'
-import NativeCallObserver from '@modules/specs/NativeCallObserver'
 import { POLL_INTERVAL_MS } from '@/services/app-lifecycle/startForegroundPolling'
+import NativeCallObserver from '@modules/specs/NativeCallObserver'
 import { createDeviceCallObserver } from './createDeviceCallObserver'
 
 jest.mock('react-native-callkeep', () => {

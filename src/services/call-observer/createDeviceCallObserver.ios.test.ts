@@ -1,8 +1,8 @@
 import { AppState } from 'react-native'
 import CallKeep from 'react-native-callkeep'
-import NativeCallAudio from '@modules/specs/NativeCallAudio'
-import { waitForDelay } from '@/utils/waitForDelay'
 import { POLL_INTERVAL_MS } from '@/services/app-lifecycle/startForegroundPolling'
+import { waitForDelay } from '@/utils/waitForDelay'
+import NativeCallAudio from '@modules/specs/NativeCallAudio'
 import { createDeviceCallObserver } from './createDeviceCallObserver'
 
 // With only getCalls, any use of setup() or of callkeep's events would throw.

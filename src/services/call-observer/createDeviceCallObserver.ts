@@ -1,5 +1,5 @@
-import NativeCallObserver from '@modules/specs/NativeCallObserver'
 import { createDeviceAppLifecycle } from '@/services/app-lifecycle/createDeviceAppLifecycle'
+import NativeCallObserver from '@modules/specs/NativeCallObserver'
 import type { CallObserver } from './CallObserver'
 import { createAudioModeObserver } from './createAudioModeObserver'
 import { createCallKitObserver } from './createCallKitObserver'

@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs'
-import NativeCloudStorage from '@modules/specs/NativeCloudStorage'
 import { config } from '@/config'
+import NativeCloudStorage from '@modules/specs/NativeCloudStorage'
 import { CloudSyncError } from './CloudSync'
 import { createDeviceCloudSync } from './createDeviceCloudSync'
 

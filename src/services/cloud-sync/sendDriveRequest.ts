@@ -1,6 +1,6 @@
 import { z } from 'zod'
-import NativeCloudStorage from '@modules/specs/NativeCloudStorage'
 import { parseJson } from '@/utils/parseJson'
+import NativeCloudStorage from '@modules/specs/NativeCloudStorage'
 import { type CloudFailure, CloudSyncError } from './CloudSync'
 import { runCloudRequest } from './runCloudRequest'
 

@@ -1,6 +1,6 @@
-import NativeAppDirectories from '@modules/specs/NativeAppDirectories'
 import { v4 as createUuid, validate as isUuid } from 'uuid'
 import { loadFileSystem } from '@/services/file-storage/loadFileSystem'
+import NativeAppDirectories from '@modules/specs/NativeAppDirectories'
 
 /** Creates the id when its file is absent or was only partly written. */
 export async function loadInstallId(): Promise<string> {

@@ -1,12 +1,12 @@
 import { createHash } from 'node:crypto'
 import { NativeModules, Platform } from 'react-native'
-import { StorageFullError } from '@/services/StorageFullError'
 import {
   disk,
   listDiskPaths,
   resetDisk,
   seedFile,
 } from '@dev/native-mocks/nativeFileSystem'
+import { StorageFullError } from '@/services/StorageFullError'
 import { createDeviceFileStorage } from './createDeviceFileStorage'
 
 const storage = createDeviceFileStorage()

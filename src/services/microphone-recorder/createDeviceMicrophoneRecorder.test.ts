@@ -8,20 +8,20 @@ import {
   nativeSession,
   resetNativeSession,
 } from '@dev/native-mocks/nativeCallAudio'
-import { createAudioSession } from '@/services/audio-output/createAudioSession'
-import { loadAudioApi } from '@/services/audio-output/loadAudioApi'
 import {
   disk,
   listDiskPaths,
   resetDisk,
 } from '@dev/native-mocks/nativeFileSystem'
-import { StorageFullError } from '@/services/StorageFullError'
-import { waitForDelay } from '@/utils/waitForDelay'
 import {
   emitMicrophoneInput,
   nativeRecorder,
   resetNativeRecorder,
 } from '@dev/native-mocks/nativeRecorder'
+import { createAudioSession } from '@/services/audio-output/createAudioSession'
+import { loadAudioApi } from '@/services/audio-output/loadAudioApi'
+import { StorageFullError } from '@/services/StorageFullError'
+import { waitForDelay } from '@/utils/waitForDelay'
 import { createDeviceMicrophoneRecorder } from './createDeviceMicrophoneRecorder'
 
 const listener = { onProgress: jest.fn(), onInterruption: jest.fn() }

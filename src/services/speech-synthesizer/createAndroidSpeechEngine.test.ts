@@ -1,7 +1,7 @@
 import { NativeModules, Platform } from 'react-native'
-import { waitForDelay } from '@/utils/waitForDelay'
 import { createUtterance } from '@dev/native-mocks/createUtterance'
 import { nativeTts, resetNativeTts } from '@dev/native-mocks/nativeTts'
+import { waitForDelay } from '@/utils/waitForDelay'
 import { createAndroidSpeechEngine } from './createAndroidSpeechEngine'
 
 function createVoice(id, language, overrides = {}) {

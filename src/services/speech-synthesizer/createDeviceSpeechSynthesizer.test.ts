@@ -1,16 +1,16 @@
 import { NativeModules, Platform } from 'react-native'
+import { createUtterance } from '@dev/native-mocks/createUtterance'
 import {
   nativeSession,
   resetNativeSession,
 } from '@dev/native-mocks/nativeCallAudio'
-import { createAudioSession } from '@/services/audio-output/createAudioSession'
-import { waitForDelay } from '@/utils/waitForDelay'
-import { createUtterance } from '@dev/native-mocks/createUtterance'
 import {
   emitTtsEvent,
   nativeTts,
   resetNativeTts,
 } from '@dev/native-mocks/nativeTts'
+import { createAudioSession } from '@/services/audio-output/createAudioSession'
+import { waitForDelay } from '@/utils/waitForDelay'
 import { createDeviceSpeechSynthesizer } from './createDeviceSpeechSynthesizer'
 
 function createSynthesizer(platform) {

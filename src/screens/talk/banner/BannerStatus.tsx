@@ -5,7 +5,7 @@ import { Icon, type IconName } from '@/components/Icon'
 import { IconCircle } from '@/components/IconCircle'
 import type { ColorName } from '@/components/theme/themes'
 import { iconSizes, spacing } from '@/components/theme/tokens'
-import { useIsLargeFontScale } from '../useFontScale'
+import { useIsLargeFontScale } from '@/screens/shared/useFontScale'
 
 const MIN_WINDOW_WIDTH_FOR_ICON = 375
 

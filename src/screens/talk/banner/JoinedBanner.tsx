@@ -6,10 +6,10 @@ import { Button } from '@/components/Button'
 import { PressableSurface } from '@/components/PressableSurface'
 import { formatDuration } from '@/i18n/formatDuration'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { useElapsedSeconds } from '@/screens/shared/useElapsedSeconds'
 import { BannerStatus } from './BannerStatus'
 import { useBannerStyles } from './bannerStyles'
 import { useCallOutput } from './useCallOutput'
-import { useElapsedSeconds } from './useElapsedSeconds'
 
 interface JoinedBannerProps {
   startedAt: string

@@ -11,8 +11,11 @@ import { useStore } from 'zustand'
 import { AppTextInput } from '@/components/AppTextInput'
 import { spacing, typography } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import {
+  useFontScale,
+  useIsLargeFontScale,
+} from '@/screens/shared/useFontScale'
 import { COMPOSER_BUTTON_SIZE } from '../getTalkLayout'
-import { useFontScale, useIsLargeFontScale } from '../useFontScale'
 
 const ESCAPE_CHARACTER = '\u001B'
 

@@ -6,9 +6,9 @@ import { AppText } from '@/components/AppText'
 import { PressableSurface } from '@/components/PressableSurface'
 import { spacing, typography } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { getExcerpt } from '@/screens/shared/textPages'
+import { useFontScale } from '@/screens/shared/useFontScale'
 import { getRowHeight } from '../getTalkLayout'
-import { getExcerpt } from '../transcript/textPages'
-import { useFontScale } from '../useFontScale'
 
 /** More typed text than this is omitted, to show what the suggestion adds. */
 const MAX_TYPED_PREFIX_LENGTH = 10

@@ -7,9 +7,9 @@ import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { sizes, spacing } from '@/components/theme/tokens'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { useFontScale } from '@/screens/shared/useFontScale'
 import { createTapGuard } from '@/utils/createTapGuard'
 import { getRowHeight } from '../getTalkLayout'
-import { useFontScale } from '../useFontScale'
 import { LineSuggestion } from './LineSuggestion'
 
 const BORDER_WIDTH = 1

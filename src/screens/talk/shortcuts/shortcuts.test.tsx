@@ -13,7 +13,7 @@ describe('quick replies', () => {
     ['Greeting', 'Hello, this is Alex.'],
     ['No', 'No'],
     ['One moment', 'One moment, please.'],
-    ['Goodbye', 'Thank you for your help.'],
+    ['Goodbye', 'That was a great help.'],
   ])('%s starts with %j', async (name, expectedText) => {
     const { services } = await renderApp(SAMPLE_LIBRARY)
     await advanceTime(0)

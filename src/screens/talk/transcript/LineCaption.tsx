@@ -8,7 +8,7 @@ import { iconSizes, spacing } from '@/components/theme/tokens'
 import type { Line } from '@/features/playback/Line'
 import { formatClockTime } from '@/i18n/formatDate'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { formatClipDuration } from '@/screens/library/formatRecording'
+import { formatClipDuration } from '@/screens/shared/library/formatRecording'
 
 interface Caption {
   text: string

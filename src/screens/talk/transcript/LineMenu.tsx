@@ -8,9 +8,9 @@ import type { ModalController } from '@/components/useModal'
 import type { Line } from '@/features/playback/Line'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { PlaybackSheet } from '@/screens/shared/PlaybackSheet'
+import { getExcerpt } from '@/screens/shared/textPages'
 import { getLineText } from './getLineText'
 import { LineActions } from './LineActions'
-import { getExcerpt } from './textPages'
 
 interface LineMenuProps {
   menu: ModalController<Line>

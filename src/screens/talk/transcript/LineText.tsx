@@ -5,8 +5,8 @@ import { AppText } from '@/components/AppText'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import type { Line } from '@/features/playback/Line'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { findPage } from '@/screens/shared/textPages'
 import { getLineText } from './getLineText'
-import { findPage } from './textPages'
 
 /** A long line shows only the page that holds the spoken word. */
 export function LineText({ line }: { line: Line }): ReactElement {

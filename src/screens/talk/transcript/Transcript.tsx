@@ -4,11 +4,11 @@ import { useStore } from 'zustand'
 import { useModal } from '@/components/useModal'
 import type { Line } from '@/features/playback/Line'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { PendingGreeting } from '@/screens/shared/PendingGreeting'
 import { SECTION_GAP } from '../getTalkLayout'
 import { EmptyTranscript } from './EmptyTranscript'
 import { LineList } from './LineList'
 import { LineMenu } from './LineMenu'
-import { PendingGreeting } from './PendingGreeting'
 
 interface TranscriptProps {
   hasCompactLines: boolean

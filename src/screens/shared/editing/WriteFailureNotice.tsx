@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { FREE_LIMITS } from '@/features/premium/limits'
-import { useIsPremium } from '@/screens/shared/useIsPremium'
-import { AnnouncedNotice } from '@/screens/shared/AnnouncedNotice'
+import { AnnouncedNotice } from '../AnnouncedNotice'
+import { useIsPremium } from '../useIsPremium'
 import type { LibraryWrite } from './useLibraryWrite'
 
 export interface WriteFailureNoticeProps {

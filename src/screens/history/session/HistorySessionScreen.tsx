@@ -3,8 +3,8 @@ import { StyleSheet } from 'react-native'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme/tokens'
 import type { StackScreenProps } from '@/navigation/types'
-import { LockedState } from '@/screens/history/LockedState'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
+import { LockedState } from '../LockedState'
 import { SessionDetails } from './SessionDetails'
 
 export function HistorySessionScreen({

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { AppText } from '@/components/AppText'
 import type { TextContent } from '@/features/playback/Line'
-import { PreviewButton } from '@/screens/shared/PreviewButton'
+import { PreviewButton } from '../PreviewButton'
 
 interface PreviewAccessoryProps {
   content: TextContent

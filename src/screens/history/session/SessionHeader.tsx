@@ -7,8 +7,8 @@ import { sizes, spacing } from '@/components/theme/tokens'
 import type { SessionSummary } from '@/features/history/HistorySession'
 import { formatClockTime } from '@/i18n/formatDate'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { formatDay, formatSessionTotals } from '@/screens/history/formatSession'
-import { useIsSessionOpen } from '@/screens/history/useIsSessionOpen'
+import { formatDay, formatSessionTotals } from '../formatSession'
+import { useIsSessionOpen } from '../useIsSessionOpen'
 
 interface SessionHeaderProps {
   session: SessionSummary

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useCloudName } from '@/screens/cloud-sync/useCloudName'
+import { useCloudName } from './useCloudName'
 
 /** Returns the interpolation values that name this platform's cloud and store. */
 export function useProviderNames(): { cloudName: string; storeName: string } {
