@@ -1,7 +1,7 @@
+import { clickButton } from './support/appActions'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
-import { openCallAudio } from './support/openCallAudio'
+import { openCallAudio } from './support/settingsActions'
 
 test('is ready after the system switch and the permission', async ({
   page,

@@ -1,5 +1,5 @@
+import { clickButton } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import { FIRST_LAUNCH } from './support/onboardingActions'
 import {
   getDraftInput,

@@ -1,6 +1,6 @@
 import { createNumberedPhrases } from '@dev/sample-data/sampleData'
+import { clickButton, openTab, pauseClock } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 
 test('joins automatically and greets once, about 1.5 seconds after connecting', async ({
   page,
@@ -12,8 +12,8 @@ test('joins automatically and greets once, about 1.5 seconds after connecting', 
     settings: { autoJoin: true, autoPlayGreeting: true },
     phrases: [{ text: 'Hello', category: 'greeting' }],
   })
-  await page.getByRole('tab', { name: 'Library' }).click()
-  await page.clock.pauseAt(Date.now() + 60_000)
+  await openTab(page, 'Library')
+  await pauseClock(page)
 
   await app.evaluate(({ callObserver }) => callObserver.connectCall())
   await page.clock.runFor(1400)
@@ -51,7 +51,7 @@ test('ignores a repeated tap that lands on the auto-play row', async ({
   await openApp({ isPremium: true })
   await clickButton(page, 'Greeting')
   await page.getByRole('button', { name: 'Use this Greeting' }).waitFor()
-  await page.clock.pauseAt(Date.now() + 60_000)
+  await pauseClock(page)
   await clickButton(page, 'Use this Greeting')
   await page.getByRole('button', { name: 'Change Greeting' }).waitFor()
 

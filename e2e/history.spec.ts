@@ -1,6 +1,6 @@
 import { createNumberedSessions } from '@dev/sample-data/sampleHistory'
+import { clickButton, openTab, pauseClock } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import { joinCall, sendLine } from './support/talkActions'
 
 test('shows an ended call with its three lines in order, and replays each', async ({
@@ -17,7 +17,7 @@ test('shows an ended call with its three lines in order, and replays each', asyn
   await expect.poll(app.getSpokenTexts).toEqual(texts)
   await app.evaluate(({ callObserver }) => callObserver.endCall())
 
-  await page.getByRole('tab', { name: 'History' }).click()
+  await openTab(page, 'History')
   const sessionRows = page.getByRole('button', { name: / · \d+ lines?/ })
   await expect(sessionRows).toHaveText([/3 lines/])
   await sessionRows.click()
@@ -29,7 +29,7 @@ test('shows an ended call with its three lines in order, and replays each', asyn
 
 test('loads older calls while scrolling', async ({ page, openApp }) => {
   await openApp({ isPremium: true, history: createNumberedSessions(130) })
-  await page.getByRole('tab', { name: 'History' }).click()
+  await openTab(page, 'History')
   await page.getByText('Call 1, line 1').hover()
 
   await expect(async () => {
@@ -50,7 +50,7 @@ test('moves the day heading when the first call of the day is deleted', async ({
   }))
   await page.clock.setFixedTime(new Date(2027, 0, 8, 12))
   await openApp({ isPremium: true, history })
-  await page.getByRole('tab', { name: 'History' }).click()
+  await openTab(page, 'History')
   await page.getByText('Age 1').click()
 
   await clickButton(page, 'Delete call')
@@ -69,9 +69,9 @@ test('ignores a repeated tap that lands on a replay button', async ({
     isPremium: true,
     history: [{ lines: ['Private'] }],
   })
-  await page.getByRole('tab', { name: 'History' }).click()
+  await openTab(page, 'History')
   await page.getByText('Private').waitFor()
-  await page.clock.pauseAt(Date.now() + 60_000)
+  await pauseClock(page)
   await page.getByText('Private').click()
   await page.getByLabel('Delete call').waitFor({ state: 'attached' })
   await page.clock.runFor(150)

@@ -2,8 +2,9 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
+import { clickButton } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton, dragRow, openLibrary } from './support/libraryActions'
+import { dragRow, openLibrary } from './support/libraryActions'
 
 const getPaywallButton = (page) =>
   page.getByRole('button', { name: /^Restore/ })

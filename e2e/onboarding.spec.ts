@@ -1,6 +1,6 @@
+import { clickButton } from './support/appActions'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import { completeStep, FIRST_LAUNCH } from './support/onboardingActions'
 import { getDraftInput, sendLine } from './support/talkActions'
 

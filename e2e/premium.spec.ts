@@ -1,8 +1,9 @@
 import { milliseconds } from 'date-fns/milliseconds'
+import { clickButton, openTab } from './support/appActions'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
-import { clickButton, openLibrary } from './support/libraryActions'
-import { clickVoice, openPaywall, openVoices } from './support/voiceActions'
+import { openLibrary } from './support/libraryActions'
+import { clickVoice, openPaywall } from './support/voiceActions'
 
 const ACTIVE_VOICE_TEXT = 'Ava · English (United States)'
 
@@ -75,7 +76,7 @@ for (const [minutes, expectedText] of [
     )
 
     await app.restartApp()
-    await openVoices(page)
+    await openTab(page, 'Voices')
 
     await expect(page.getByText(expectedText).last()).toBeVisible()
   })

@@ -1,9 +1,6 @@
+import { clickButton, pauseClock } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import {
-  clickButton,
-  openLibrary,
-  openRecorder,
-} from './support/libraryActions'
+import { openLibrary, openRecorder } from './support/libraryActions'
 
 const SAMPLE_RATE = 8000
 const WAV_HEADER_BYTES = 44
@@ -78,7 +75,7 @@ test.describe('a repeated tap, with Replace over Record again', () => {
     await page.clock.runFor(1000)
     await clickButton(page, 'Stop recording')
     await getButton(page, 'Record again').waitFor()
-    await page.clock.pauseAt(Date.now() + 60_000)
+    await pauseClock(page)
     await clickButton(page, 'Record again')
   })
 

@@ -1,8 +1,7 @@
+import { clickButton, openTab } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import {
   createNumberedPronunciations,
-  openSettings,
   openTyping,
   triggerRenderError,
 } from './support/settingsActions'
@@ -13,7 +12,7 @@ test('restoring a purchase unlocks Auto-Join', async ({ page, openApp }) => {
     billing: { requiresRestore: true },
     beforeMount: (services) => services.billing.grantPremium(),
   })
-  await openSettings(page)
+  await openTab(page, 'Settings')
 
   await clickButton(page, 'Restore purchases')
   await clickButton(page, 'OK')
@@ -27,7 +26,7 @@ test('the backdrop of a dialog ignores a repeated tap', async ({
   openApp,
 }) => {
   await openApp()
-  await openSettings(page)
+  await openTab(page, 'Settings')
   await page.clock.setFixedTime('2030-01-01T12:00:00Z')
   await clickButton(page, 'Restore purchases')
   await page.getByRole('dialog').waitFor()

@@ -1,6 +1,7 @@
 import { createHash, randomFillSync } from 'node:crypto'
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
-import { clickButton, openLibrary } from './support/libraryActions'
+import { clickButton, openTab } from './support/appActions'
+import { openLibrary } from './support/libraryActions'
 import { expect, test as syncTest } from './support/syncFixtures'
 
 const SYNCED_DEVICE = {
@@ -10,10 +11,6 @@ const SYNCED_DEVICE = {
 }
 /** The 30 s poll, with time for the cycle itself. */
 const ONE_CYCLE = { timeout: 40_000 }
-
-function openTab(page, name) {
-  return page.getByRole('tab', { name }).click()
-}
 
 async function waitUntilSynced({ page }) {
   await openTab(page, 'Settings')

@@ -1,5 +1,5 @@
+import { clickButton, openTab } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import {
   getDraftInput,
   getTranscriptLines,
@@ -57,8 +57,8 @@ test('keeps the draft through a rotation and a change of tab', async ({
   await getDraftInput(page).fill('My address is')
 
   await page.setViewportSize({ width: 844, height: 390 })
-  await page.getByRole('tab', { name: 'Library' }).click()
-  await page.getByRole('tab', { name: 'Talk' }).click()
+  await openTab(page, 'Library')
+  await openTab(page, 'Talk')
 
   await expect(getDraftInput(page)).toHaveValue('My address is')
 })

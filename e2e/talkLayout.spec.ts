@@ -1,6 +1,6 @@
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
+import { clickButton } from './support/appActions'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import {
   getDraftInput,
   getTranscriptLines,

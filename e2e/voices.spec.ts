@@ -1,9 +1,8 @@
+import { clickButton, openTab } from './support/appActions'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
-import { clickButton } from './support/libraryActions'
 import {
   clickVoice,
-  openVoices,
   scrollToVoice,
   selectLanguage,
 } from './support/voiceActions'
@@ -16,7 +15,7 @@ test('shows a denied Personal Voice as unavailable and keeps the current voice',
     personalVoice: { authorization: 'denied' },
     settings: { voiceId: 'voice.en-US.Samantha' },
   })
-  await openVoices(page)
+  await openTab(page, 'Voices')
 
   await clickButton(page, 'Open Settings')
 
@@ -32,7 +31,7 @@ test('selects each of two voices with the same name', async ({
   openApp,
 }) => {
   await openApp({ isPremium: true })
-  await openVoices(page)
+  await openTab(page, 'Voices')
 
   await clickVoice(page, /^Robin, United States/)
   await expect(page.getByText('Robin · English (United States)')).toBeAttached()
@@ -50,7 +49,7 @@ test('renders only the visible rows of 500 voices', async ({
     beforeMount: ({ speechSynthesizer }) =>
       speechSynthesizer.setVoiceCount(500),
   })
-  await openVoices(page)
+  await openTab(page, 'Voices')
 
   await scrollToVoice(page, /^Ava,/)
 
@@ -59,7 +58,7 @@ test('renders only the visible rows of 500 voices', async ({
 
 test('has no accessibility violation', async ({ page, openApp }) => {
   await openApp()
-  await openVoices(page)
+  await openTab(page, 'Voices')
   await scrollToVoice(page, /^Samantha,/)
 
   expect(await findAccessibilityViolations(page)).toEqual([])

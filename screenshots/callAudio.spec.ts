@@ -1,4 +1,4 @@
-import { openCallAudio } from '../e2e/support/openCallAudio'
+import { openCallAudio } from '../e2e/support/settingsActions'
 import { test } from './support/fixtures'
 
 const connectCall = ({ callObserver }) => callObserver.connectCall()

@@ -3,11 +3,12 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
-import { clickButton } from '../e2e/support/libraryActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
+import { openTyping } from '../e2e/support/settingsActions'
 import { test } from './support/fixtures'
 
 async function openGreetings(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /Settings|Réglages/ }).click()
+  await openTab(page, 'Settings')
   await page
     .getByRole('button', { name: /Greeting and Goodbye|Bonjour et Au revoir/ })
     .click()
@@ -69,8 +70,7 @@ test('Auto-Join with unsaved work', async ({
     beforeMount: ({ databaseProvider }) =>
       databaseProvider.library.suspendCalls(),
   })
-  await page.getByRole('tab', { name: 'Settings' }).click()
-  await clickButton(page, 'Typing and pronunciation')
+  await openTyping(page)
   await page.getByRole('button', { name: /^Add/ }).click()
   await page.getByRole('textbox').first().fill('Siobhan')
   await app.evaluate(({ callObserver }) => callObserver.connectCall())

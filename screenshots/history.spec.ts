@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test'
 import { SAMPLE_HISTORY } from '@dev/sample-data/sampleHistory'
-import { clickButton } from '../e2e/support/libraryActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
 import { test } from './support/fixtures'
 
 const SAVED_CALLS = { isPremium: true, history: SAMPLE_HISTORY }
 
-async function openHistory(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /History|Historique/ }).click()
-}
-
 test('saved calls', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ ...SAVED_CALLS, speechSynthesizer: { mode: 'manual' } })
-  await openHistory(page)
+  await openTab(page, 'History')
   await captureScreenshot('history-list')
   await clickButton(page, 'Delete all')
   await captureScreenshot('history-delete-all')
@@ -26,7 +21,7 @@ test('saved calls', async ({ page, openApp, captureScreenshot }) => {
 test('during a call', async ({ page, openApp, captureScreenshot }) => {
   const app = await openApp({ ...SAVED_CALLS, settings: { autoJoin: true } })
   await app.evaluate(({ callObserver }) => callObserver.connectCall())
-  await openHistory(page)
+  await openTab(page, 'History')
   await captureScreenshot('history-in-call')
   await page.getByRole('button', { name: /Nothing saved/ }).click()
   await captureScreenshot('history-session-empty')
@@ -39,7 +34,7 @@ test('French, during a call', async ({ page, openApp, captureScreenshot }) => {
     settings: { autoJoin: true },
   })
   await app.evaluate(({ callObserver }) => callObserver.connectCall())
-  await openHistory(page)
+  await openTab(page, 'History')
   await captureScreenshot('history-french')
   await page.getByRole('button', { name: /Is my prescription/ }).click()
   await captureScreenshot('history-session-french')
@@ -55,14 +50,14 @@ test('plans and settings', async ({ page, openApp, captureScreenshot }) => {
     'off-saved': { ...SAVED_CALLS, settings },
   })) {
     await openApp(options)
-    await openHistory(page)
+    await openTab(page, 'History')
     await captureScreenshot(`history-${state}`)
   }
 })
 
 test('turning History off', async ({ page, openApp, captureScreenshot }) => {
   await openApp(SAVED_CALLS)
-  await page.getByRole('tab', { name: 'Settings' }).click()
+  await openTab(page, 'Settings')
   await page.getByRole('switch', { name: 'Keep history' }).click()
   await captureScreenshot('history-delete-offer')
 })
@@ -73,7 +68,7 @@ test('loading', async ({ page, openApp, captureScreenshot }) => {
     beforeMount: ({ databaseProvider }) =>
       databaseProvider.history.suspendCalls(),
   })
-  await openHistory(page)
+  await openTab(page, 'History')
   await captureScreenshot('history-loading')
 })
 
@@ -83,7 +78,7 @@ test('read failure', async ({ page, openApp, captureScreenshot }) => {
     beforeMount: ({ databaseProvider }) =>
       databaseProvider.history.failAllCalls(),
   })
-  await openHistory(page)
+  await openTab(page, 'History')
   await captureScreenshot('history-error')
 })
 
@@ -96,6 +91,6 @@ test('write failure', async ({ page, openApp, captureScreenshot }) => {
   await app.evaluate(({ callObserver }) =>
     callObserver.endCall(callObserver.connectCall())
   )
-  await openHistory(page)
+  await openTab(page, 'History')
   await captureScreenshot('history-write-failed')
 })

@@ -2,11 +2,8 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
-import {
-  clickButton,
-  dragRow,
-  openLibrary,
-} from '../e2e/support/libraryActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
+import { dragRow, openLibrary } from '../e2e/support/libraryActions'
 import { test } from './support/fixtures'
 
 test('lists', async ({ page, openApp, captureScreenshot }) => {
@@ -101,7 +98,7 @@ test('import', async ({ page, openApp, captureScreenshot }) => {
 
 test('French', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ ...SAMPLE_LIBRARY, languageTags: ['fr-FR'] })
-  await page.getByRole('tab', { name: 'Bibliothèque' }).click()
+  await openTab(page, 'Library')
   await page.getByRole('radio', { name: 'Enregistrements' }).click()
   await captureScreenshot('library-french')
   await clickButton(page, 'Nouvel enregistrement')

@@ -1,9 +1,6 @@
-import { clickButton, openLibrary } from '../e2e/support/libraryActions'
-import {
-  clickVoice,
-  openPaywall,
-  openVoices,
-} from '../e2e/support/voiceActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
+import { openLibrary } from '../e2e/support/libraryActions'
+import { clickVoice, openPaywall } from '../e2e/support/voiceActions'
 import { test } from './support/fixtures'
 
 const INITIAL_STATES = {
@@ -16,7 +13,7 @@ const INITIAL_STATES = {
 for (const [stateName, options] of Object.entries(INITIAL_STATES)) {
   test(stateName, async ({ page, openApp, captureScreenshot }) => {
     await openApp(options)
-    await openVoices(page)
+    await openTab(page, 'Voices')
     await clickVoice(page, /^(Ava|Audrey),/)
     await captureScreenshot(`paywall-${stateName}`)
   })

@@ -1,5 +1,6 @@
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
-import { clickButton, openRecorder } from '../e2e/support/libraryActions'
+import { clickButton } from '../e2e/support/appActions'
+import { openRecorder } from '../e2e/support/libraryActions'
 import { test } from './support/fixtures'
 
 test('recording', async ({ page, openApp, captureScreenshot }) => {

@@ -2,11 +2,8 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
-import { clickButton } from '../e2e/support/libraryActions'
-import {
-  openSettings,
-  triggerRenderError,
-} from '../e2e/support/settingsActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
+import { triggerRenderError } from '../e2e/support/settingsActions'
 import { sendLine } from '../e2e/support/talkActions'
 import { test } from './support/fixtures'
 
@@ -22,14 +19,14 @@ const PLAN_STATES = {
 for (const [name, options] of Object.entries(PLAN_STATES)) {
   test(`plan: ${name}`, async ({ page, openApp, captureScreenshot }) => {
     await openApp(options)
-    await openSettings(page)
+    await openTab(page, 'Settings')
     await captureScreenshot(`settings-${name}`)
   })
 }
 
 test('restore', async ({ page, openApp, captureScreenshot }) => {
   const app = await openApp()
-  await openSettings(page)
+  await openTab(page, 'Settings')
   await clickButton(page, 'Restore purchases')
   await captureScreenshot('settings-restore-not-found')
 
@@ -42,7 +39,7 @@ test('restore', async ({ page, openApp, captureScreenshot }) => {
 
 test('save error', async ({ page, openApp, captureScreenshot }) => {
   const app = await openApp({ isPremium: true })
-  await openSettings(page)
+  await openTab(page, 'Settings')
   await app.evaluate((services) => services.disk.setState({ isFull: true }))
   await page.getByRole('switch', { name: 'Auto-Join' }).click()
   await captureScreenshot('settings-save-error')
@@ -50,7 +47,7 @@ test('save error', async ({ page, openApp, captureScreenshot }) => {
 
 test('About and licenses', async ({ page, openApp, captureScreenshot }) => {
   await openApp()
-  await openSettings(page)
+  await openTab(page, 'Settings')
   await clickButton(page, 'About')
   await captureScreenshot('settings-about')
 
@@ -67,7 +64,7 @@ for (const [name, title] of [
 ]) {
   test(`legal: ${name}`, async ({ page, openApp, captureScreenshot }) => {
     await openApp()
-    await openSettings(page)
+    await openTab(page, 'Settings')
     await clickButton(page, 'About')
     await clickButton(page, title)
     await captureScreenshot(`settings-${name}`)
@@ -76,7 +73,7 @@ for (const [name, title] of [
 
 test('French', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ ...SAMPLE_LIBRARY, languageTags: ['fr-FR'] })
-  await page.getByRole('tab', { name: 'Réglages' }).click()
+  await openTab(page, 'Settings')
   await captureScreenshot('settings-french')
 
   await clickButton(page, 'Saisie et prononciation')

@@ -1,6 +1,7 @@
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
 import { createInMemoryServer } from '@dev/sync-server/createInMemoryServer'
-import { clickButton, openLibrary } from '../e2e/support/libraryActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
+import { openLibrary } from '../e2e/support/libraryActions'
 import { test as screenshotTest } from './support/fixtures'
 
 async function routeToServer(context, server) {
@@ -33,7 +34,7 @@ const test = screenshotTest.extend({
         settings: { syncEnabled: true },
         ...options,
       })
-      await page.getByRole('tab', { name: /Settings|Réglages/ }).click()
+      await openTab(page, 'Settings')
       await getStatusRow(page, expectedStatus).scrollIntoViewIfNeeded()
       return { app, server }
     }),

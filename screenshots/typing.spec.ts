@@ -1,4 +1,4 @@
-import { clickButton } from '../e2e/support/libraryActions'
+import { clickButton } from '../e2e/support/appActions'
 import { openTyping } from '../e2e/support/settingsActions'
 import { test } from './support/fixtures'
 

@@ -1,7 +1,7 @@
-import { clickButton, openLibrary } from '../e2e/support/libraryActions'
+import { clickButton, openTab } from '../e2e/support/appActions'
+import { openLibrary } from '../e2e/support/libraryActions'
 import {
   clickVoice,
-  openVoices,
   scrollToVoice,
   selectLanguage,
 } from '../e2e/support/voiceActions'
@@ -36,14 +36,14 @@ const INITIAL_STATES = {
 for (const [stateName, options] of Object.entries(INITIAL_STATES)) {
   test(stateName, async ({ page, openApp, captureScreenshot }) => {
     await openApp(options)
-    await openVoices(page)
+    await openTab(page, 'Voices')
     await captureScreenshot(`voices-${stateName}`)
   })
 }
 
 test('list', async ({ page, openApp, captureScreenshot }) => {
   const app = await openApp({ speechSynthesizer: { mode: 'manual' } })
-  await openVoices(page)
+  await openTab(page, 'Voices')
   await captureScreenshot('voices')
   await scrollToVoice(page, /^Evan,/)
   await page.getByRole('button', { name: 'Preview Ava' }).click()
@@ -62,7 +62,7 @@ test('list', async ({ page, openApp, captureScreenshot }) => {
 
 test('save error', async ({ page, openApp, captureScreenshot }) => {
   const app = await openApp()
-  await openVoices(page)
+  await openTab(page, 'Voices')
   await app.evaluate(({ disk }) => disk.setState({ isFull: true }))
   await clickButton(page, 'Increase Speed')
   await captureScreenshot('voices-save-error')
@@ -70,7 +70,7 @@ test('save error', async ({ page, openApp, captureScreenshot }) => {
 
 test('android', async ({ page, openApp, captureScreenshot }) => {
   await openApp({ platform: 'android' })
-  await openVoices(page)
+  await openTab(page, 'Voices')
   await captureScreenshot('voices-android')
   await page.mouse.move(160, 300)
   await page.mouse.wheel(0, 5000)

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import type { FakeServices } from '@dev/fakes/FakeServices'
-import { advanceTime, fillField, pressButton } from './libraryActions'
+import { advanceTime, fillField, pressButton } from './appActions'
 
 const DRAFT_LABEL = 'Type what to say'
 
@@ -8,7 +8,6 @@ export function getDraftInput(): ReturnType<typeof screen.getByLabelText> {
   return screen.getByLabelText(DRAFT_LABEL)
 }
 
-/** Like the functions below, requires Jest's fake timers. */
 export function fillDraft(text: string): Promise<void> {
   return fillField(DRAFT_LABEL, text)
 }

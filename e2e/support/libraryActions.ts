@@ -1,15 +1,11 @@
 import type { Page } from '@playwright/test'
-
-/** An empty list repeats the header's add button, so the first match is used. */
-export async function clickButton(page: Page, name: string): Promise<void> {
-  await page.getByRole('button', { name, exact: true }).first().click()
-}
+import { openTab } from './appActions'
 
 export async function openLibrary(
   page: Page,
   segment: 'Phrases' | 'Recordings' = 'Phrases'
 ): Promise<void> {
-  await page.getByRole('tab', { name: 'Library' }).click()
+  await openTab(page, 'Library')
   await page.getByRole('radio', { name: segment }).click()
 }
 

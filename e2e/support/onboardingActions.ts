@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test'
-import { clickButton } from './libraryActions'
-
-const REPEATED_TAP_INTERVAL_MS = 500
+import { REPEAT_INTERVAL_MS } from '@/utils/createTapGuard'
+import { clickButton } from './appActions'
 
 export const FIRST_LAUNCH = { settings: { onboardingDone: false } }
 
@@ -10,6 +9,6 @@ export async function completeStep(
   page: Page,
   buttonName: string
 ): Promise<void> {
-  await page.clock.fastForward(REPEATED_TAP_INTERVAL_MS)
+  await page.clock.fastForward(REPEAT_INTERVAL_MS)
   await clickButton(page, buttonName)
 }

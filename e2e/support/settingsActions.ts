@@ -1,14 +1,15 @@
 import type { Page } from '@playwright/test'
 import type { Pronunciation } from '@/features/settings/settingsSchema'
+import { clickButton, openTab } from './appActions'
 import type { AppDriver } from './launchDevice'
-import { clickButton } from './libraryActions'
 
-export async function openSettings(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Settings' }).click()
+export async function openCallAudio(page: Page): Promise<void> {
+  await openTab(page, 'Settings')
+  await page.getByRole('button', { name: /^Call audio/ }).click()
 }
 
 export async function openTyping(page: Page): Promise<void> {
-  await openSettings(page)
+  await openTab(page, 'Settings')
   await clickButton(page, 'Typing and pronunciation')
 }
 
@@ -29,7 +30,7 @@ export async function triggerRenderError(app: AppDriver): Promise<void> {
       },
     })
   })
-  await openSettings(app.page)
+  await openTab(app.page, 'Settings')
   await app.page.getByText('Something went wrong').waitFor()
   await app.evaluate(({ device }, value) => {
     Object.defineProperty(device, 'platform', { value })

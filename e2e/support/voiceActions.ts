@@ -1,10 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test'
+import { openTab } from './appActions'
 
 const SCROLL_STEP = 240
-
-export async function openVoices(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: /Voices|Voix/ }).click()
-}
 
 /** Scrolls down until the virtualized list has rendered the row. */
 export async function scrollToVoice(
@@ -32,6 +29,6 @@ export async function selectLanguage(page: Page, name: string): Promise<void> {
 
 /** Opens it from Ava, a locked voice of the iOS catalog. */
 export async function openPaywall(page: Page): Promise<void> {
-  await openVoices(page)
+  await openTab(page, 'Voices')
   await clickVoice(page, /^Ava,/)
 }

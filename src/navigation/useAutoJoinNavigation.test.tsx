@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native'
 import {
   advanceTime,
   fillField,
+  openTab,
   pressButton,
-} from '@dev/testing/libraryActions'
-import { openTab, renderTab } from '@dev/testing/tabActions'
+  renderTab,
+} from '@dev/testing/appActions'
 
 const AUTOMATIC_OPTIONS = {
   isPremium: true,

@@ -1,7 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { AccessibilityInfo } from 'react-native'
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import { advanceTime, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import { joinCall, sendLine } from '@dev/testing/talkActions'
 

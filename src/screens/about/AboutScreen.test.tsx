@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
-import { renderTab } from '@dev/testing/tabActions'
+import { pressButton, renderTab } from '@dev/testing/appActions'
 import { config } from '@/config'
 
 jest.useFakeTimers()

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import { advanceTime, openTab, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
-import { openTab } from '@dev/testing/tabActions'
 
 jest.useFakeTimers()
 

@@ -1,7 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
+import { openTab, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
-import { openTab } from '@dev/testing/tabActions'
 import { fillDraft, joinCall, sendLine } from '@dev/testing/talkActions'
 
 jest.useFakeTimers()

@@ -1,9 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import {
-  advanceTime,
-  pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
+import { advanceTime, pressButton } from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
 
 jest.useFakeTimers()
 

@@ -7,8 +7,8 @@ import {
   advanceTime,
   fillField,
   pressButton,
-} from '@dev/testing/libraryActions'
-import { renderTab } from '@dev/testing/tabActions'
+  renderTab,
+} from '@dev/testing/appActions'
 
 async function renderGreetings(options = {}) {
   const app = await renderTab('Settings', options)

@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
-import { openTab, renderTab } from '@dev/testing/tabActions'
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderTab,
+} from '@dev/testing/appActions'
 import { joinCall, sendLine } from '@dev/testing/talkActions'
 
 const EMPTY_TITLE = 'Calls you join will appear here'

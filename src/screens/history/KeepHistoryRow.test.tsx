@@ -1,6 +1,10 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
-import { openTab, renderTab } from '@dev/testing/tabActions'
+import {
+  advanceTime,
+  openTab,
+  pressButton,
+  renderTab,
+} from '@dev/testing/appActions'
 
 const SAVED_CALLS = [{ lines: ['Saved line'] }]
 

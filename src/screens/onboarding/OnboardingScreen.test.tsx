@@ -1,8 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import {
+  advanceTime,
+  pressButton,
+  returnToForeground,
+} from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import { getDraftInput } from '@dev/testing/talkActions'
-import { returnToForeground } from '@dev/testing/voiceActions'
 
 jest.useFakeTimers()
 

@@ -4,16 +4,13 @@ import { AccessibilityInfo } from 'react-native'
 import { MONTHLY_PLAN } from '@dev/fakes/createFakeBilling'
 import {
   advanceTime,
+  openTab,
   pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
-import { openTab } from '@dev/testing/tabActions'
-import { sendLine } from '@dev/testing/talkActions'
-import {
-  PREMIUM_VOICE,
   pressRadio,
-  renderVoices,
-} from '@dev/testing/voiceActions'
+} from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
+import { sendLine } from '@dev/testing/talkActions'
+import { PREMIUM_VOICE, renderVoices } from '@dev/testing/voiceActions'
 import { config } from '@/config'
 
 jest.useFakeTimers()

@@ -1,11 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createNumberedPhrases } from '@dev/sample-data/sampleData'
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
+import { advanceTime, fillField, pressButton } from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
 
 jest.useFakeTimers()
 

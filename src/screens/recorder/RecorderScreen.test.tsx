@@ -1,12 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
 import { createNumberedRecordings } from '@dev/sample-data/sampleData'
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
+import { advanceTime, fillField, pressButton } from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
 
 jest.useFakeTimers()
 

@@ -1,10 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { createNumberedRecordings } from '@dev/sample-data/sampleData'
-import {
-  fillField,
-  pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
+import { fillField, pressButton } from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
 
 jest.useFakeTimers()
 

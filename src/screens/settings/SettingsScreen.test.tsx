@@ -4,9 +4,12 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
-import { pressButton } from '@dev/testing/libraryActions'
-import { setSwitch } from '@dev/testing/settingsActions'
-import { openTab, renderTab } from '@dev/testing/tabActions'
+import {
+  openTab,
+  pressButton,
+  renderTab,
+  setSwitch,
+} from '@dev/testing/appActions'
 
 jest.useFakeTimers({ now: new Date('2030-01-01T12:00:00Z') })
 

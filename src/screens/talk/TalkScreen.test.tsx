@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
-import { advanceTime } from '@dev/testing/libraryActions'
+import { advanceTime } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import {
   fillDraft,

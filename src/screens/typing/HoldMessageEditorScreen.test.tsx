@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { fillField, pressButton } from '@dev/testing/libraryActions'
+import { fillField, pressButton } from '@dev/testing/appActions'
 import { renderTyping } from '@dev/testing/settingsActions'
 import { readSettingEntries } from '@/features/settings/settingsStorage'
 

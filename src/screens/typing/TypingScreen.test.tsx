@@ -1,7 +1,6 @@
 import { act, screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
-import { renderTyping, setSwitch } from '@dev/testing/settingsActions'
-import { openTab } from '@dev/testing/tabActions'
+import { openTab, pressButton, setSwitch } from '@dev/testing/appActions'
+import { renderTyping } from '@dev/testing/settingsActions'
 
 jest.useFakeTimers()
 

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
-import { FREE_VOICE, pressRadio, renderVoices } from '@dev/testing/voiceActions'
+import { pressButton, pressRadio } from '@dev/testing/appActions'
+import { FREE_VOICE, renderVoices } from '@dev/testing/voiceActions'
 
 jest.useFakeTimers()
 

@@ -1,10 +1,7 @@
 import { screen } from '@testing-library/react-native'
-import {
-  fillField,
-  pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
-import { FREE_VOICE, pressRadio, TEST_VOICES } from '@dev/testing/voiceActions'
+import { fillField, pressButton, pressRadio } from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
+import { FREE_VOICE, TEST_VOICES } from '@dev/testing/voiceActions'
 
 jest.useFakeTimers()
 

@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
-import { openTab } from '@dev/testing/tabActions'
+import {
+  openTab,
+  pressButton,
+  pressRadio,
+  returnToForeground,
+} from '@dev/testing/appActions'
 import { sendLine } from '@dev/testing/talkActions'
 import {
   createNamedVoice,
   FREE_VOICE,
   PREMIUM_VOICE,
-  pressRadio,
   renderVoices,
-  returnToForeground,
 } from '@dev/testing/voiceActions'
 
 jest.useFakeTimers()

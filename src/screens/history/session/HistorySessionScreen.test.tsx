@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
-import { renderTab } from '@dev/testing/tabActions'
+import { advanceTime, pressButton, renderTab } from '@dev/testing/appActions'
 
 const RECORDING_LINE = {
   kind: 'recording',

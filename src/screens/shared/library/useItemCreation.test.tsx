@@ -3,12 +3,8 @@ import {
   createNumberedPhrases,
   createNumberedRecordings,
 } from '@dev/sample-data/sampleData'
-import {
-  advanceTime,
-  fillField,
-  pressButton,
-  renderLibrary,
-} from '@dev/testing/libraryActions'
+import { advanceTime, fillField, pressButton } from '@dev/testing/appActions'
+import { renderLibrary } from '@dev/testing/libraryActions'
 
 jest.useFakeTimers()
 

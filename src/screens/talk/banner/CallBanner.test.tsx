@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
 import { SAMPLE_LIBRARY } from '@dev/sample-data/sampleData'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import { advanceTime, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import { joinCall } from '@dev/testing/talkActions'
 

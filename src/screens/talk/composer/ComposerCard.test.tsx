@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native'
 import { Keyboard } from 'react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import { advanceTime, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import {
   fillDraft,

@@ -3,7 +3,7 @@ import {
   createNumberedPhrases,
   SAMPLE_LIBRARY,
 } from '@dev/sample-data/sampleData'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import { advanceTime, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 
 beforeEach(() => jest.useFakeTimers())

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
+import { pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import { sendLine } from '@dev/testing/talkActions'
 

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native'
-import { advanceTime, pressButton } from '@dev/testing/libraryActions'
+import { advanceTime, pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 import { joinCall, sendLine } from '@dev/testing/talkActions'
 

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native'
-import { pressButton } from '@dev/testing/libraryActions'
+import { pressButton } from '@dev/testing/appActions'
 import { renderApp } from '@dev/testing/renderApp'
 
 beforeEach(() => jest.useFakeTimers())
