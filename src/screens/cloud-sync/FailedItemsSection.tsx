@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
@@ -9,6 +8,7 @@ import { getItemTitle } from '@/features/library/itemProperties'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { MAX_TITLE_LENGTH } from '@/features/library/textSchemas'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { useOpenEditor } from '@/screens/shared/library/useOpenEditor'
 
 /** A full account can reject thousands of items; the Library marks each of them. */
 const MAX_ROW_COUNT = 20
@@ -22,7 +22,7 @@ function getTruncatedTitle(item: LibraryItem): string {
 
 export function FailedItemsSection(): ReactElement | null {
   const { t } = useTranslation()
-  const navigation = useNavigation()
+  const openEditor = useOpenEditor()
   const { library, sync } = useRuntime()
   const itemsById = useStore(library.store, (state) => state.itemsById)
   const itemFailures = useStore(sync.store, (state) => state.itemFailures)
@@ -33,11 +33,6 @@ export function FailedItemsSection(): ReactElement | null {
   })
   if (rows.length === 0) return null
   const hiddenCount = rows.length - MAX_ROW_COUNT
-
-  function openEditor({ type, id }: LibraryItem): void {
-    if (type === 'phrase') navigation.navigate('PhraseEditor', { phraseId: id })
-    else navigation.navigate('RecordingEditor', { recordingId: id })
-  }
 
   return (
     <Section

@@ -1,18 +1,13 @@
 import { useScrollToTop } from '@react-navigation/native'
 import { FlashList, type FlashListRef } from '@shopify/flash-list'
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react'
+import { useCallback, useEffect, useRef, type ReactElement } from 'react'
 import { Keyboard, StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
 import { Separator } from '@/components/Separator'
 import { spacing } from '@/components/theme/tokens'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { useRuntime } from '@/runtime/RuntimeContext'
+import { usePendingAction } from '@/screens/shared/usePendingAction'
 import { LibraryRow, type RowActions } from './LibraryRow'
 
 // With the default, a new first row would be inserted above the visible area.
@@ -48,7 +43,7 @@ export function LibraryList({
 }: LibraryListProps): ReactElement {
   const { sync } = useRuntime()
   const isSyncEnabled = useStore(sync.store, (state) => state.isEnabled)
-  const [isRefreshing, setIsRefreshing] = useState(false)
+  const refresh = usePendingAction(sync.syncNow)
   const listRef = useRef<FlashListRef<LibraryItem>>(null)
 
   useScrollToTop(listRef)
@@ -67,12 +62,6 @@ export function LibraryList({
     [onToggleFavourite, onDelete]
   )
 
-  async function refreshItems(): Promise<void> {
-    setIsRefreshing(true)
-    await sync.syncNow()
-    setIsRefreshing(false)
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -85,8 +74,8 @@ export function LibraryList({
       ListEmptyComponent={placeholder}
       ListFooterComponent={footer}
       maintainVisibleContentPosition={CONTENT_POSITION}
-      refreshing={isRefreshing}
-      onRefresh={isSyncEnabled ? () => void refreshItems() : undefined}
+      refreshing={refresh.isPending}
+      onRefresh={isSyncEnabled ? refresh.runAction : undefined}
       keyboardShouldPersistTaps="handled"
       onScrollBeginDrag={() => Keyboard.dismiss()}
       contentContainerStyle={styles.content}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -12,6 +11,7 @@ import { getItemContent } from '@/features/playback/getItemContent'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { formatRecordingDetails } from '@/screens/shared/library/formatRecording'
 import { ItemBadges } from '@/screens/shared/library/ItemBadges'
+import { useOpenEditor } from '@/screens/shared/library/useOpenEditor'
 import { SpeakButton } from '@/screens/shared/SpeakButton'
 
 export interface RowActions {
@@ -29,21 +29,13 @@ export const LibraryRow = memo(function LibraryRow({
   onDelete,
 }: LibraryRowProps): ReactElement {
   const { t, i18n } = useTranslation()
-  const navigation = useNavigation()
+  const openEditor = useOpenEditor()
   const { haptics } = useRuntime().services
   const title = getItemTitle(item)
   const favouriteAction = item.favourite ? 'removeFavourite' : 'addFavourite'
   const details =
     item.type === 'phrase' ? item.text : formatRecordingDetails(item, i18n)
   const hasCaption = details !== title
-
-  function openEditor(): void {
-    if (item.type === 'phrase') {
-      navigation.navigate('PhraseEditor', { phraseId: item.id })
-    } else {
-      navigation.navigate('RecordingEditor', { recordingId: item.id })
-    }
-  }
 
   return (
     <SwipeToDelete
@@ -81,7 +73,7 @@ export const LibraryRow = memo(function LibraryRow({
               icon="pencil"
               iconSize={20}
               label={t('library.row.edit', { title })}
-              onPress={openEditor}
+              onPress={() => openEditor(item)}
               style={styles.lastControl}
             />
           </>

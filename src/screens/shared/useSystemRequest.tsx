@@ -1,7 +1,8 @@
-import { useState, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { MessageDialog } from '@/components/MessageDialog'
 import { useModal } from '@/components/useModal'
+import { usePendingAction } from './usePendingAction'
 
 interface SystemRequest {
   isPending: boolean
@@ -17,14 +18,9 @@ export function useSystemRequest(
 ): SystemRequest {
   const { t } = useTranslation()
   const dialog = useModal()
-  const [isPending, setIsPending] = useState(false)
-
-  async function runRequest(): Promise<void> {
-    if (isPending) return
-    setIsPending(true)
+  const { isPending, runAction } = usePendingAction(async () => {
     await onRequest().catch(() => dialog.open())
-    setIsPending(false)
-  }
+  })
 
   const failureDialog = (
     <MessageDialog
@@ -33,5 +29,5 @@ export function useSystemRequest(
       message={t('common.systemRequestFailed.message')}
     />
   )
-  return { isPending, sendRequest: () => void runRequest(), failureDialog }
+  return { isPending, sendRequest: runAction, failureDialog }
 }
