@@ -1,7 +1,8 @@
 export const CATEGORIES = ['general', 'greeting', 'goodbye'] as const
 export type Category = (typeof CATEGORIES)[number]
 
-export type AudioFormat = 'm4a' | 'mp3' | 'wav' | 'aac'
+export const AUDIO_FORMATS = ['m4a', 'mp3', 'wav', 'aac'] as const
+export type AudioFormat = (typeof AUDIO_FORMATS)[number]
 
 /** Only a pulled or restored recording can lack its file. */
 export type MediaState = 'available' | 'downloading' | 'missing'

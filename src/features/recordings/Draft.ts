@@ -1,4 +1,4 @@
-import type { AudioFormat } from '@/features/library/LibraryItem'
+import { AUDIO_FORMATS, type AudioFormat } from '@/features/library/LibraryItem'
 import type { StoragePath } from '@/services/file-storage/FileStorage'
 
 export interface AudioFile {
@@ -14,10 +14,11 @@ export interface Draft extends AudioFile {
   durationSec: number
 }
 
-const AUDIO_PATH = /\/([^/]+)\.(m4a|mp3|wav|aac)$/
+const AUDIO_PATH = /\/([^/]+)\.(\w+)$/
 
 /** Returns null unless the file is named `<id>.<audioFormat>`. */
 export function parseAudioPath(path: StoragePath): AudioFile | null {
-  const [, id, audioFormat] = AUDIO_PATH.exec(path) ?? []
-  return id ? { id, audioFormat: audioFormat as AudioFormat, path } : null
+  const [, id, extension] = AUDIO_PATH.exec(path) ?? []
+  const audioFormat = AUDIO_FORMATS.find((format) => format === extension)
+  return id && audioFormat ? { id, audioFormat, path } : null
 }

@@ -23,6 +23,8 @@ export interface LibraryFilter {
   setQuery: (query: string) => void
 }
 
+type Selection = Pick<LibraryFilter, 'itemType' | 'query' | 'resetCount'>
+
 function getItems(
   { status, phrases, recordings }: LibraryState,
   itemType: ItemType
@@ -34,8 +36,8 @@ function getItems(
 /** The selected segment and search. Both reset to reveal a newly created item. */
 export function useLibraryFilter(): LibraryFilter {
   const { library } = useRuntime()
-  const [selection, setSelection] = useState({
-    itemType: 'phrase' as ItemType,
+  const [selection, setSelection] = useState<Selection>({
+    itemType: 'phrase',
     query: '',
     resetCount: 0,
   })
