@@ -95,18 +95,21 @@ export function pruneNgrams(
     getNgramFrequencies(trie, components)
   )
   const minScore = scores.slice().sort().at(-maxNgramCount) ?? -Infinity
-  const keptNodes = Uint32Array.from(scores.keys()).filter(
+  const retainedNodes = Uint32Array.from(scores.keys()).filter(
     (node) => scores[node]! >= minScore
   )
   const prunedNodes = new Uint32Array(trie.nodeCount)
-  keptNodes.forEach((node, prunedNode) => {
+  retainedNodes.forEach((node, prunedNode) => {
     prunedNodes[node] = prunedNode
   })
-  const parents = keptNodes.map((node) => prunedNodes[trie.parents[node]!]!)
+  const parents = retainedNodes.map((node) => prunedNodes[trie.parents[node]!]!)
   return {
     parents,
-    suffixes: keptNodes.map((node) => prunedNodes[trie.suffixes[node]!]!),
+    suffixes: retainedNodes.map((node) => prunedNodes[trie.suffixes[node]!]!),
     childOffsets: getChildOffsets(parents),
-    probabilities: Float64Array.from(keptNodes, (node) => probabilities[node]!),
+    probabilities: Float64Array.from(
+      retainedNodes,
+      (node) => probabilities[node]!
+    ),
   }
 }

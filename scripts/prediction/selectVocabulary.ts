@@ -57,7 +57,7 @@ function addSentence(
   })
 }
 
-function getUsualSpelling(lexicon: Lexicon, key: string): string {
+function getCanonicalSpelling(lexicon: Lexicon, key: string): string {
   const votes = [...lexicon.get(key)!.votesBySpelling]
   return votes.sort((first, second) => second[1] - first[1])[0]?.[0] ?? key
 }
@@ -119,5 +119,5 @@ export function selectVocabulary(corpora: readonly Corpus[]): string[] {
   return [...lexicon.keys()]
     .filter((key) => WORD_KEY_PATTERN.test(key) && isAcceptedWord(lexicon, key))
     .sort()
-    .map((key) => getUsualSpelling(lexicon, key))
+    .map((key) => getCanonicalSpelling(lexicon, key))
 }

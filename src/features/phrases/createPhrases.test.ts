@@ -62,7 +62,7 @@ describe('on the free plan', () => {
 })
 
 describe('after Premium ends', () => {
-  async function startOverLimit() {
+  async function startWithOverLengthPhrase() {
     const app = await startPhrases({ phraseCount: 14, isPremium: true })
     const longPhrase = await app.saveText('a'.repeat(300))
     app.services.billing.expirePremium()
@@ -71,7 +71,7 @@ describe('after Premium ends', () => {
   }
 
   it('lets an over-length phrase be edited', async () => {
-    const { saveText, longPhrase } = await startOverLimit()
+    const { saveText, longPhrase } = await startWithOverLengthPhrase()
 
     await expect(
       saveText('b'.repeat(300), longPhrase.id)
@@ -79,7 +79,7 @@ describe('after Premium ends', () => {
   })
 
   it('does not let an over-length phrase grow', async () => {
-    const { saveText, longPhrase } = await startOverLimit()
+    const { saveText, longPhrase } = await startWithOverLengthPhrase()
 
     await expect(
       saveText('a'.repeat(301), longPhrase.id)

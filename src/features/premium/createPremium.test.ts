@@ -2,7 +2,7 @@ import { YEARLY_PLAN } from '@dev/fakes/createFakeBilling'
 import { createFakeServices } from '@dev/fakes/createFakeServices'
 import { createPremium } from './createPremium'
 
-const SEVEN_DAYS_MS = 7 * 24 * 60 * 60 * 1000
+const CACHE_TTL_MS = 7 * 24 * 60 * 60 * 1000
 
 async function startPremium(services) {
   const premium = createPremium(services)
@@ -17,8 +17,8 @@ afterEach(() => jest.useRealTimers())
 
 describe('with the store unreachable', () => {
   it.each([
-    [SEVEN_DAYS_MS, true],
-    [SEVEN_DAYS_MS + 1, false],
+    [CACHE_TTL_MS, true],
+    [CACHE_TTL_MS + 1, false],
   ])(
     'a cache aged %i ms gives isPremium=%s at launch',
     async (ageMs, expected) => {
@@ -36,7 +36,7 @@ describe('with the store unreachable', () => {
     const services = createFakeServices({ isPremium: true })
     const premium = await startPremium(services)
     services.billing.setState({ isReachable: false })
-    jest.advanceTimersByTime(SEVEN_DAYS_MS + 1)
+    jest.advanceTimersByTime(CACHE_TTL_MS + 1)
 
     services.appLifecycle.enterForeground()
     await jest.advanceTimersByTimeAsync(0)

@@ -72,10 +72,10 @@ export function isEntryNewer(
 }
 
 export function getSettingValues(entries: SettingEntries): SettingValues {
-  const chosenValues = [...entries]
+  const overrides = [...entries]
     .filter(([key]) => isSettingName(key))
     .map(([key, entry]) => [key, entry.value] as const)
-  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(chosenValues) }
+  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(overrides) }
 }
 
 export function getPronunciations(entries: SettingEntries): Pronunciation[] {

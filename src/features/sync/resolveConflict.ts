@@ -10,9 +10,9 @@ export function resolveConflict(
 
   // A deletion erases the server's audio, so a later edit can undo it only from
   // a device that has the file.
-  const lacksAudio =
+  const isAudioUnavailable =
     isRecording(localRecord) && localRecord.mediaState !== 'available'
-  if (lacksAudio && !isItem(remoteRecord)) return remoteRecord
+  if (isAudioUnavailable && !isItem(remoteRecord)) return remoteRecord
 
   if (localRecord.updatedAt > remoteRecord.updatedAt) return null
 

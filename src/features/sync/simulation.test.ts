@@ -116,10 +116,10 @@ function expectIntactAudio({ devices, savedVersions }) {
     for (const recording of appProcess.library.store.getState().recordings) {
       // Audio may be gone only if the user deleted it after every edit that had it.
       const versions = savedVersions.filter(({ id }) => id === recording.id)
-      const mayLackAudio = getPossibleWinners(versions).some(
+      const canAudioBeMissing = getPossibleWinners(versions).some(
         ({ title }) => title === null
       )
-      if (mayLackAudio && recording.mediaState === 'missing') continue
+      if (canAudioBeMissing && recording.mediaState === 'missing') continue
 
       const bytes = services.fileStorage.readFile(getRecordingPath(recording))
       expect([...bytes]).toEqual([...getExpectedAudio(recording.id)])

@@ -210,7 +210,7 @@ describe('downloads', () => {
 })
 
 describe('deletions', () => {
-  async function deleteThenRename() {
+  async function deleteThenRenameRecording() {
     const pair = await startPairWithRecording()
     await pair.second.library.deleteItem(pair.id)
     jest.setSystemTime(Date.now() + 1000)
@@ -230,7 +230,7 @@ describe('deletions', () => {
   })
 
   it('restores the audio when a later edit wins', async () => {
-    const { first, second, expectedBytes } = await deleteThenRename()
+    const { first, second, expectedBytes } = await deleteThenRenameRecording()
 
     await syncDevices(second, first, second)
 
@@ -238,7 +238,7 @@ describe('deletions', () => {
   })
 
   it('restores audio that is erased between the check and the push', async () => {
-    const { first, second, expectedBytes } = await deleteThenRename()
+    const { first, second, expectedBytes } = await deleteThenRenameRecording()
     network.interceptRequests('POST /sync', async (forwardRequest) => {
       await syncDevices(second)
       return forwardRequest()

@@ -8,7 +8,7 @@ import {
 
 const SAVED_CALLS = [{ lines: ['Saved line'] }]
 
-async function turnHistoryOff(history) {
+async function disableHistory(history) {
   await renderTab('Settings', { isPremium: true, history })
   fireEvent(
     screen.getByRole('switch', { name: 'Keep history' }),
@@ -22,7 +22,7 @@ beforeEach(() => jest.useFakeTimers())
 afterEach(() => jest.useRealTimers())
 
 it('deletes the saved calls when the offer is accepted', async () => {
-  await turnHistoryOff(SAVED_CALLS)
+  await disableHistory(SAVED_CALLS)
 
   await pressButton('Delete')
   await openTab('History')
@@ -33,7 +33,7 @@ it('deletes the saved calls when the offer is accepted', async () => {
 })
 
 it('stays off and keeps the saved calls when the offer is declined', async () => {
-  await turnHistoryOff(SAVED_CALLS)
+  await disableHistory(SAVED_CALLS)
 
   await pressButton('Keep them')
   await openTab('History')
@@ -43,7 +43,7 @@ it('stays off and keeps the saved calls when the offer is declined', async () =>
 })
 
 it('makes no offer when no call is saved', async () => {
-  await turnHistoryOff([])
+  await disableHistory([])
 
   expect(screen.queryByText('Delete saved calls too?')).toBeNull()
 })

@@ -20,8 +20,9 @@ export function KeepHistoryRow(): ReactElement {
   async function offerDeletion(): Promise<void> {
     // A file that cannot be read may still hold calls.
     const hasSessions = await history.hasSessions().catch(() => true)
-    const isStillOff = !settings.store.getState().keepHistory
-    if (hasSessions && isStillOff && navigation.isFocused()) dialog.open('all')
+    const isStillDisabled = !settings.store.getState().keepHistory
+    if (hasSessions && isStillDisabled && navigation.isFocused())
+      dialog.open('all')
   }
 
   function handleValueChange(value: boolean): void {

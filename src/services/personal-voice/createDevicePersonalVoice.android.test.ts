@@ -1,4 +1,4 @@
-// The spec is not mocked: as on Android, the registry has no such module.
+// NativePersonalVoice is not mocked: as on Android, it is not registered.
 import { createDevicePersonalVoice } from './createDevicePersonalVoice'
 
 it.each(['getAuthorization', 'requestAuthorization'])(
