@@ -54,7 +54,7 @@ export function CallBar(): ReactElement | null {
           <View style={styles.text}>
             <CallTimer startedAt={session.startedAt} />
             <AppText variant="caption" color="success">
-              {t('history.backToTalk')}
+              {t('common.backToTalk')}
             </AppText>
           </View>
           <Icon name="chevron-right" size={iconSizes.sm} color="success" />

@@ -209,7 +209,7 @@ describe('Cloud sync screen', () => {
     await pressButton('Delete')
 
     expect(
-      await screen.findByText(/Couldn’t finish deleting. You’re offline/)
+      await screen.findByText(/The deletion did not finish. You are offline/)
     ).toBeVisible()
   })
 
@@ -222,7 +222,7 @@ describe('Cloud sync screen', () => {
     await pressButton(/Delete synced copy/)
 
     expect(
-      await screen.findByText(/1 recording hasn’t downloaded/)
+      await screen.findByText(/1 recording has not downloaded/)
     ).toBeOnTheScreen()
   })
 })

@@ -37,7 +37,7 @@ export function ErrorScreen({
       <View style={styles.actions}>
         <StopButton size={sizes.largeControl} />
         <Button
-          label={t('settings.errorScreen.returnToTalk')}
+          label={t('common.backToTalk')}
           onPress={() => resetErrorBoundary()}
           style={styles.returnButton}
         />

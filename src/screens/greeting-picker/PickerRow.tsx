@@ -29,7 +29,7 @@ function ItemPreviewButton({ item }: { item: LibraryItem }): ReactElement {
   return (
     <PlayButton
       isPlaying={isPlaying}
-      label={t(isPlaying ? 'playback.stopItem' : 'greetings.previewItem', {
+      label={t(isPlaying ? 'playback.stopItem' : 'playback.previewItem', {
         title: getItemTitle(item),
       })}
       disabled={!canPreview || !isPlayable}

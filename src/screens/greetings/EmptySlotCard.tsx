@@ -28,8 +28,8 @@ function getTextError(text: string, t: TFunction): string | undefined {
   const issue = phraseInputSchema.shape.text.safeParse(text).error?.issues[0]
   if (!issue) return undefined
   return issue.code === 'too_small'
-    ? t('library.editor.textRequired')
-    : t('library.editor.tooLong', { limit: PREMIUM_LIMITS.phraseLength })
+    ? t('common.textRequired')
+    : t('common.tooLong', { limit: PREMIUM_LIMITS.phraseLength })
 }
 
 /** Offers editable wording. Nothing is saved until the user chooses it. */

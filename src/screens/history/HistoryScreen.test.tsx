@@ -152,7 +152,7 @@ it('deletes History without Premium', async () => {
 it('opens the Paywall from the locked state', async () => {
   await renderTab('History')
 
-  await pressButton('Get Premium')
+  await pressButton('Upgrade')
 
   expect(screen.getByText('Sayline Premium')).toBeOnTheScreen()
 })

@@ -20,7 +20,7 @@ export function LockedState({ hasSessions }: LockedStateProps): ReactElement {
     >
       <Button
         size="compact"
-        label={t('history.locked.action')}
+        label={t('common.upgrade')}
         onPress={() => navigation.navigate('Paywall')}
       />
     </EmptyState>

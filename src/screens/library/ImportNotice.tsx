@@ -70,7 +70,7 @@ export function ImportNotice({
   const isPlanLimit = reason === 'tooLong' || reason === 'limitExceeded'
   if (isPlanLimit && isPremium) return null
   const upgradeAction = {
-    label: t('library.getPremium'),
+    label: t('common.upgrade'),
     onPress: () => navigation.navigate('Paywall'),
   }
   return (

@@ -18,7 +18,7 @@ import { useIsPremium } from '@/screens/shared/useIsPremium'
 
 function getLengthError(limit: number, t: TFunction): string {
   const premiumLimit = PREMIUM_LIMITS.phraseLength
-  if (limit >= premiumLimit) return t('library.editor.tooLong', { limit })
+  if (limit >= premiumLimit) return t('common.tooLong', { limit })
   return limit > FREE_LIMITS.phraseLength
     ? t('library.editor.cannotGrow', { limit })
     : t('library.editor.overFreeLimit', { limit, premiumLimit })
@@ -47,7 +47,7 @@ export function PhraseTextField({
   const limit = getMaxPhraseLength(useIsPremium(), savedLength)
   const isOverLimit = text.length > limit
   const requiredError =
-    error?.type === 'too_small' ? t('library.editor.textRequired') : undefined
+    error?.type === 'too_small' ? t('common.textRequired') : undefined
 
   return (
     <TextField
@@ -70,7 +70,7 @@ export function PhraseTextField({
             <Button
               size="compact"
               variant="text"
-              label={t('library.getPremium')}
+              label={t('common.upgrade')}
               onPress={() => navigation.navigate('Paywall')}
             />
           )}
@@ -78,7 +78,7 @@ export function PhraseTextField({
             variant={isOverLimit ? 'captionStrong' : 'caption'}
             color={isOverLimit ? 'danger' : 'textMuted'}
           >
-            {t('library.editor.characterCount', { length: text.length, limit })}
+            {t('common.characterCount', { length: text.length, limit })}
           </AppText>
         </>
       }

@@ -58,7 +58,7 @@ export function RecorderNotice({
     return {
       tone: 'warning',
       message,
-      action: { label: t('library.getPremium'), onPress },
+      action: { label: t('common.upgrade'), onPress },
     }
   }
 

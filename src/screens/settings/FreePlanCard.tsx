@@ -55,7 +55,7 @@ export function FreePlanCard(): ReactElement {
       >
         <Button
           size="compact"
-          label={t('settings.plan.upgrade')}
+          label={t('common.upgrade')}
           onPress={() => navigation.navigate('Paywall')}
           style={styles.upgradeButton}
         />

@@ -59,7 +59,7 @@ it('rejects blank wording', async () => {
 
   await pressButton('Save')
 
-  expect(screen.getByText('Type what to say.')).toBeOnTheScreen()
+  expect(screen.getByText('Type what you want to say.')).toBeOnTheScreen()
 })
 
 it('asks before discarding unsaved wording', async () => {

@@ -60,7 +60,7 @@ export function HoldMessageEditorScreen(): ReactElement {
           name="text"
           label={t('typing.holdMessage.field')}
           limit={MAX_HOLD_MESSAGE_LENGTH}
-          requiredMessage={t('typing.holdMessage.required')}
+          requiredMessage={t('common.textRequired')}
           variant="speech"
           multiline
           accessory={

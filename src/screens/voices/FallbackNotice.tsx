@@ -9,7 +9,7 @@ export function FallbackNotice(): ReactElement | null {
   const navigation = useNavigation()
   const fallbackReason = useVoicesState('fallbackReason')
   const paywallAction = {
-    label: t('voices.fallback.seePremium'),
+    label: t('common.upgrade'),
     onPress: (): void => navigation.navigate('Paywall'),
   }
 

@@ -24,7 +24,7 @@ export function PreviewAccessory({
         variant="caption"
         color={length > limit ? 'danger' : 'textMuted'}
       >
-        {t('library.editor.characterCount', { length, limit })}
+        {t('common.characterCount', { length, limit })}
       </AppText>
     </>
   )

@@ -22,7 +22,7 @@ export function TitleField({
   const errorMessage =
     error?.type === 'too_small'
       ? t('library.editor.titleRequired')
-      : t('library.editor.tooLong', { limit: MAX_TITLE_LENGTH })
+      : t('common.tooLong', { limit: MAX_TITLE_LENGTH })
 
   return (
     <TextField

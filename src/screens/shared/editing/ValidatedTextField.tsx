@@ -25,7 +25,7 @@ export function ValidatedTextField({
   const errorMessage =
     error?.type === 'too_small'
       ? requiredMessage
-      : t('library.editor.tooLong', { limit })
+      : t('common.tooLong', { limit })
 
   return (
     <TextField

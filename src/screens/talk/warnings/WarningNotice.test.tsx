@@ -7,7 +7,10 @@ beforeEach(() => jest.useFakeTimers())
 it.each([
   [/phone’s volume is at zero/, { callAudio: { systemVolume: 0 } }],
   [/Sayline’s volume is at zero/, { settings: { volume: 0 } }],
-  [/voice isn’t on this phone/, { settings: { voiceId: 'voice.uninstalled' } }],
+  [
+    /voice is not on this phone/,
+    { settings: { voiceId: 'voice.uninstalled' } },
+  ],
   [/voice needs Premium/, { settings: { voiceId: 'voice.en-US.Ava' } }],
 ])('warns %s', async (expectedText, options) => {
   await renderApp(options)
@@ -42,7 +45,7 @@ it('dismisses the voice warning', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Dismiss' }))
 
-  expect(screen.queryByText(/voice isn’t on this phone/)).toBeNull()
+  expect(screen.queryByText(/voice is not on this phone/)).toBeNull()
 })
 
 it('shortens the warning on a very short screen', async () => {
