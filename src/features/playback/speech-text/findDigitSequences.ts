@@ -15,9 +15,26 @@ const NON_ASCII_DIGIT_PATTERN = new RegExp(
   'g'
 )
 
-/** Digit groups joined as in "(202) 555-0147" or "4111 1111 1111 1111". */
-const SEQUENCE_PATTERN =
-  /(?:\((?=\d+\)[- ]?\d))?\d+(?:(?:[-‑–—－./\u00A0\u202F]| {1,2}|\)[- ]?| ?\((?=\d+\)[- ]?\d))\d+)*/g
+const OPENING_BRACKET = String.raw`\((?=\d+\) ?-? ?\d)`
+const SPACED_DASH = '(?: [-‑–—] ?|[-‑–—] )'
+const SEPARATOR = [
+  '[-‑–—－./\u00A0\u202F]',
+  ' {1,2}',
+  String.raw`\) ?-? ?`,
+  ` ?${OPENING_BRACKET}`,
+  // Beside a shorter group, as in "Room 214 - 12 people", it is punctuation.
+  String.raw`(?<=\d{3})${SPACED_DASH}(?=\d{3})`,
+].join('|')
+
+const SEQUENCE_PATTERN = new RegExp(
+  [
+    // "06 - 12 - 34 - 56 - 78". Three pairs may be a date.
+    String.raw`\d\d(?:${SPACED_DASH}\d\d){3,}(?!\d)`,
+    // "(202) 555-0147" or "4111 1111 1111 1111"
+    String.raw`(?:${OPENING_BRACKET})?\d+(?:(?:${SEPARATOR})\d+)*`,
+  ].join('|'),
+  'g'
+)
 
 function convertDigitsToAscii(text: string): string {
   return text.replace(NON_ASCII_DIGIT_PATTERN, (digit) =>

@@ -46,7 +46,7 @@ function hasOnlyYearsAndDay(groups: readonly string[]): boolean {
 
 /** "125-175", "500-1000" or "37.5-38", but not the phone number "555-1230". */
 function isRange(sequence: string): boolean {
-  const [, from, to] = /^(\d+)[-–](\d+)$/.exec(sequence) ?? []
+  const [, from, to] = /^(\d+) ?[-–] ?(\d+)$/.exec(sequence) ?? []
   if (!from || !to) return /^\d\d?(\.\d\d?)?[-–]\d\d?(\.\d\d?)?$/.test(sequence)
 
   const step = from.length === to.length ? 5 : 10
@@ -73,6 +73,6 @@ export function isQuantity(sequence: string): boolean {
     SPACED_DATE_PATTERN.test(sequence) ||
     hasOnlyYearsAndDay(sequence.match(/\d+/g) ?? []) ||
     isRange(sequence) ||
-    hasThousandsSeparators(sequence)
+    sequence.split(/ ?[-–] ?/).every(hasThousandsSeparators)
   )
 }
