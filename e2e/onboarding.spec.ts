@@ -2,7 +2,7 @@ import { clickButton } from './support/appActions'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
 import { completeStep, FIRST_LAUNCH } from './support/onboardingActions'
-import { getDraftInput, sendLine } from './support/talkActions'
+import { getDraftInput } from './support/talkActions'
 
 const STEP_BUTTON_NAMES = [
   'Continue',
@@ -25,12 +25,32 @@ test('appears on the first launch only', async ({ page, openApp }) => {
 })
 
 test('speaks immediately after Skip', async ({ page, openApp }) => {
+  await page.clock.install()
   const app = await openApp(FIRST_LAUNCH)
+  await page.clock.pauseAt(Date.now() + 60_000)
 
   await clickButton(page, 'Skip')
-  await sendLine(page, 'I need help')
+  await getDraftInput(page).click()
+  await page.keyboard.type('I need help')
+  await clickButton(page, 'Send')
 
   await expect.poll(app.getSpokenTexts).toEqual(['I need help'])
+})
+
+test('ignores a repeated tap on Skip that lands on Join', async ({
+  page,
+  openApp,
+}) => {
+  const joinButton = page.getByRole('button', { name: 'Join' })
+  await page.clock.install()
+  await openApp(FIRST_LAUNCH)
+  await page.clock.pauseAt(Date.now() + 60_000)
+  await clickButton(page, 'Skip')
+
+  await joinButton.click({ force: true })
+  await page.clock.runFor(1000)
+
+  await expect(joinButton).toBeVisible()
 })
 
 test('advances on a swipe', async ({ page, openApp }) => {

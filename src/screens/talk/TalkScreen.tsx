@@ -7,6 +7,7 @@ import {
   type LayoutChangeEvent,
 } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
+import { RepeatedTapBlocker } from '@/components/RepeatedTapBlocker'
 import { Screen } from '@/components/Screen'
 import { spacing } from '@/components/theme/tokens'
 import { useAnnouncement } from '@/components/useAnnouncement'
@@ -66,10 +67,14 @@ function TalkContent(): ReactElement {
       style={[styles.column, hasSideColumn && styles.row]}
     >
       <View style={[styles.status, hasSideColumn && styles.sideColumn]}>
-        <CallBanner
-          hasCaption={layout.hasBannerCaption}
-          warning={layout.hasWarningRow ? null : warning}
-        />
+        <View>
+          <CallBanner
+            hasCaption={layout.hasBannerCaption}
+            warning={layout.hasWarningRow ? null : warning}
+          />
+          {/* Join mounts at the position of Onboarding's Skip. */}
+          <RepeatedTapBlocker />
+        </View>
         {warning && layout.hasWarningRow && (
           <WarningNotice
             warning={warning}
