@@ -27,8 +27,8 @@ import { HoldMessageEditorScreen } from '@/screens/typing/HoldMessageEditorScree
 import { TypingScreen } from '@/screens/typing/TypingScreen'
 import { VoicePickerScreen } from '@/screens/voices/VoicePickerScreen'
 import { getScreenTitle } from './getScreenTitle'
+import { GreetingOverlay } from './GreetingOverlay'
 import { HeaderCloseButton } from './HeaderCloseButton'
-import { PendingGreetingOverlay } from './PendingGreetingOverlay'
 import { TabNavigator } from './TabNavigator'
 import type { RootStackParamList } from './types'
 
@@ -66,7 +66,7 @@ export function RootNavigator(): ReactElement {
       screenLayout={({ children, options }) => (
         <>
           {children}
-          {options.headerShown !== false && <PendingGreetingOverlay />}
+          {options.headerShown !== false && <GreetingOverlay />}
         </>
       )}
     >

@@ -119,6 +119,22 @@ it('offers to cancel the Greeting over an editor that has unsaved work', async (
   expect(services.speechSynthesizer.spokenTexts).toEqual([])
 })
 
+it('offers to stop the Greeting over an editor that has unsaved work', async () => {
+  const { services } = await renderTab('Library', {
+    ...AUTOMATIC_OPTIONS,
+    speechSynthesizer: { mode: 'manual' },
+  })
+  await pressButton('New phrase')
+  await fillField('What to say', 'Unsaved')
+  await connectCall(services)
+  await advanceTime(1500)
+
+  await pressButton('Stop')
+
+  expect(services.speechSynthesizer.getState().activeUtterance).toBeNull()
+  expect(screen.queryByText('Greeting is playing')).toBeNull()
+})
+
 it('does not navigate for a free user', async () => {
   const { services } = await renderTab('Library', {
     ...AUTOMATIC_OPTIONS,
