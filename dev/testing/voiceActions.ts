@@ -2,7 +2,7 @@ import type {
   VoiceInfo,
   VoiceQuality,
 } from '@/services/speech-synthesizer/SpeechSynthesizer'
-import { advanceTime, renderTab } from './appActions'
+import { pressRadio, renderTab } from './appActions'
 import type { RenderAppOptions, RenderedApp } from './renderApp'
 
 export function createNamedVoice(
@@ -25,4 +25,13 @@ export function renderVoices(options?: RenderAppOptions): Promise<RenderedApp> {
     speechSynthesizer: { voices: TEST_VOICES },
     ...options,
   })
+}
+
+/** Opens it from `PREMIUM_VOICE`, which is locked. */
+export async function renderPaywall(
+  options?: RenderAppOptions
+): Promise<RenderedApp> {
+  const app = await renderVoices(options)
+  await pressRadio(/^Ava/)
+  return app
 }

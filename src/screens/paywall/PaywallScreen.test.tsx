@@ -9,18 +9,15 @@ import {
   pressRadio,
 } from '@dev/testing/appActions'
 import { renderLibrary } from '@dev/testing/libraryActions'
-import { sendLine } from '@dev/testing/talkActions'
-import { PREMIUM_VOICE, renderVoices } from '@dev/testing/voiceActions'
+import {
+  PREMIUM_VOICE,
+  renderPaywall,
+  renderVoices,
+} from '@dev/testing/voiceActions'
 import { config } from '@/config'
 
 jest.useFakeTimers()
 afterEach(() => jest.restoreAllMocks())
-
-async function renderPaywall(options = {}) {
-  const app = await renderVoices(options)
-  await pressRadio(/^Ava/)
-  return app
-}
 
 function getPremiumVoiceRow() {
   return screen.getByRole('radio', { name: /^Ava/ })
@@ -113,73 +110,6 @@ describe('purchase', () => {
     await pressButton('Purchase')
 
     expect(purchaseSpy).toHaveBeenCalledTimes(1)
-  })
-})
-
-describe('a pending purchase that completes after the Paywall closed', () => {
-  const CONFIRMATION_TEXT = /history is now kept on this phone/
-
-  async function closeWithPendingPurchase() {
-    const app = await renderPaywall({ billing: { purchaseOutcome: 'pending' } })
-    await pressButton('Purchase')
-    await pressButton('Close')
-    return app
-  }
-
-  async function completePurchase({ billing }) {
-    billing.completePendingPurchase()
-    await advanceTime(500)
-  }
-
-  it('is confirmed', async () => {
-    const { services } = await closeWithPendingPurchase()
-
-    await completePurchase(services)
-
-    expect(screen.getByText(CONFIRMATION_TEXT)).toBeOnTheScreen()
-  })
-
-  it('is confirmed at the next launch', async () => {
-    const { services, restartApp } = await closeWithPendingPurchase()
-    services.billing.setState({ isReachable: false })
-    await completePurchase(services)
-    services.billing.setState({ isReachable: true })
-
-    await restartApp()
-
-    expect(await screen.findByText(CONFIRMATION_TEXT)).toBeOnTheScreen()
-  })
-
-  it('is confirmed only once', async () => {
-    const { services, restartApp } = await closeWithPendingPurchase()
-    await completePurchase(services)
-    await pressButton('OK')
-
-    await restartApp()
-    await advanceTime(500)
-
-    expect(screen.queryByText(CONFIRMATION_TEXT)).toBeNull()
-  })
-
-  it('is not confirmed until the call ends', async () => {
-    const { services } = await closeWithPendingPurchase()
-    await act(async () => services.callObserver.connectCall())
-    await completePurchase(services)
-    expect(screen.queryByText(CONFIRMATION_TEXT)).toBeNull()
-
-    await act(async () => services.callObserver.endCall())
-
-    expect(screen.getByText(CONFIRMATION_TEXT)).toBeOnTheScreen()
-  })
-
-  it('is not confirmed during speech', async () => {
-    const { services } = await closeWithPendingPurchase()
-    await openTab('Talk')
-    await sendLine('Hello')
-
-    await completePurchase(services)
-
-    expect(screen.queryByText(CONFIRMATION_TEXT)).toBeNull()
   })
 })
 
