@@ -1,24 +1,20 @@
-import {
-  createSeededServices,
-  type SeededServicesOptions,
-} from '@dev/sample-data/createSeededServices'
+import type { SeededServicesOptions } from '@dev/sample-data/createSeededServices'
 import type { HistorySession } from '@/features/history/HistorySession'
-import { startTestRuntime, type TestRuntime } from './startTestRuntime'
+import { startSeededRuntime, type TestRuntime } from './startSeededRuntime'
 
 const MAX_SESSION_COUNT = 1000
 
 /** Starts a premium runtime with Auto-Join on and speech that ends at once. */
-export async function startPremiumRuntime(
+export function startPremiumRuntime(
   options: SeededServicesOptions = {}
 ): Promise<TestRuntime> {
-  const { services } = await createSeededServices({
+  return startSeededRuntime({
     isPremium: true,
     speechSynthesizer: { mode: 'instant' },
     audioPlayer: { mode: 'instant' },
     ...options,
     settings: { autoJoin: true, ...options.settings },
   })
-  return startTestRuntime(services)
 }
 
 export async function startJoinedCall(
@@ -30,7 +26,7 @@ export async function startJoinedCall(
   return runtime
 }
 
-/** Then advances Jest's fake timers by one second. */
+/** Queues `text`, then advances Jest's fake timers by one second. */
 export async function speakText(
   { playback }: TestRuntime,
   text: string

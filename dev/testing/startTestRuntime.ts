@@ -1,5 +1,10 @@
 import { createFakeServices } from '@dev/fakes/createFakeServices'
 import type { FakeServices } from '@dev/fakes/FakeServices'
+import {
+  createSeededServices,
+  type SeededServicesOptions,
+} from '@dev/sample-data/createSeededServices'
+import type { SeededLibrary } from '@dev/sample-data/seedLibrary'
 import { createAppRuntime, type AppRuntime } from '@/runtime/createAppRuntime'
 import { startAppRuntime } from '@/runtime/startAppRuntime'
 import type { Unsubscribe } from '@/utils/subscriptions'
@@ -27,4 +32,11 @@ export async function startTestRuntime(
     runtime.library.loadItems(),
   ])
   return { ...runtime, services }
+}
+
+export async function startSeededRuntime(
+  options?: SeededServicesOptions
+): Promise<TestRuntime & { seededLibrary: SeededLibrary }> {
+  const { services, ...seededLibrary } = await createSeededServices(options)
+  return { ...(await startTestRuntime(services)), seededLibrary }
 }

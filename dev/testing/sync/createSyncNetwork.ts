@@ -2,10 +2,7 @@ import {
   createFakeCloudAccount,
   type FakeCloudAccount,
 } from '@dev/fakes/createFakeCloudSync'
-import {
-  createSeededServices,
-  type SeededServicesOptions,
-} from '@dev/sample-data/createSeededServices'
+import type { SeededServicesOptions } from '@dev/sample-data/createSeededServices'
 import {
   createInMemoryServer,
   type InMemoryServer,
@@ -14,7 +11,7 @@ import type {
   ServerAccount,
   ServerLimits,
 } from '@dev/sync-server/ServerAccount'
-import { startTestRuntime, type TestRuntime } from '../startTestRuntime'
+import { startSeededRuntime, type TestRuntime } from '../startSeededRuntime'
 
 type Interceptor = (
   forwardRequest: () => Promise<Response>,
@@ -67,10 +64,7 @@ export function createSyncNetwork(limits?: Partial<ServerLimits>): SyncNetwork {
     cloudAccount,
     createDeviceOptions,
     startDevice: async (overrides) => {
-      const { services } = await createSeededServices(
-        createDeviceOptions(overrides)
-      )
-      const device = await startTestRuntime(services)
+      const device = await startSeededRuntime(createDeviceOptions(overrides))
       await waitForFirstCycle(device)
       return device
     },

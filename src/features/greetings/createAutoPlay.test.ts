@@ -1,6 +1,5 @@
-import { createSeededServices } from '@dev/sample-data/createSeededServices'
 import { renderApp } from '@dev/testing/renderApp'
-import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
 import { GREETING_DELAY_MS } from './createAutoPlay'
 
 const AUTO_PLAY_OPTIONS = {
@@ -11,12 +10,11 @@ const AUTO_PLAY_OPTIONS = {
 }
 const MANUAL_JOIN = { settings: { autoPlayGreeting: true } }
 
-async function startRuntime(options = {}) {
-  const { services } = await createSeededServices({
+function startRuntime(options = {}) {
+  return startSeededRuntime({
     ...AUTO_PLAY_OPTIONS,
     ...options,
   })
-  return startTestRuntime(services)
 }
 
 async function connectCall(options = {}) {

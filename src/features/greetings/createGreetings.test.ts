@@ -1,14 +1,8 @@
-import { createSeededServices } from '@dev/sample-data/createSeededServices'
 import { createNumberedPhrases } from '@dev/sample-data/sampleData'
-import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
 import { LimitExceededError } from '@/features/premium/limits'
 
 const UNSYNCED_REF = { type: 'phrase', id: 'unsynced' }
-
-async function startRuntime(options = {}) {
-  const { services, ...seededLibrary } = await createSeededServices(options)
-  return { ...(await startTestRuntime(services)), seededLibrary }
-}
 
 function createInput(category) {
   return { text: 'New', label: '', category, voiceId: null, favourite: false }
@@ -17,7 +11,7 @@ function createInput(category) {
 it.each(['greeting', 'goodbye'])(
   'fills the empty %s slot with a phrase saved in that category',
   async (slot) => {
-    const { greetings, phrases } = await startRuntime()
+    const { greetings, phrases } = await startSeededRuntime()
 
     const phrase = await phrases.savePhrase(createInput(slot))
 
@@ -30,7 +24,7 @@ it.each(['greeting', 'goodbye'])(
 )
 
 it('keeps a filled slot when another phrase is saved in its category', async () => {
-  const { greetings, phrases } = await startRuntime({
+  const { greetings, phrases } = await startSeededRuntime({
     phrases: [{ text: 'Hello', category: 'greeting' }],
   })
 
@@ -40,9 +34,10 @@ it('keeps a filled slot when another phrase is saved in its category', async () 
 })
 
 it('clears every slot that holds a deleted item', async () => {
-  const { greetings, library, settings, seededLibrary } = await startRuntime({
-    recordings: [{ title: 'Ciao', category: 'greeting' }],
-  })
+  const { greetings, library, settings, seededLibrary } =
+    await startSeededRuntime({
+      recordings: [{ title: 'Ciao', category: 'greeting' }],
+    })
   greetings.setSlotItem('goodbye', seededLibrary.recordings[0])
 
   await library.deleteItem(seededLibrary.recordings[0].id)
@@ -54,7 +49,7 @@ it('clears every slot that holds a deleted item', async () => {
 })
 
 it('keeps a reference whose item has not synced', async () => {
-  const { greetings, phrases, settings } = await startRuntime({
+  const { greetings, phrases, settings } = await startSeededRuntime({
     settings: { greetingRef: UNSYNCED_REF, syncEnabled: true },
   })
 
@@ -65,7 +60,7 @@ it('keeps a reference whose item has not synced', async () => {
 })
 
 it('treats an unresolved reference as an empty slot while sync is off', async () => {
-  const { greetings, phrases } = await startRuntime({
+  const { greetings, phrases } = await startSeededRuntime({
     settings: { greetingRef: UNSYNCED_REF },
   })
 
@@ -75,7 +70,7 @@ it('treats an unresolved reference as an empty slot while sync is off', async ()
 })
 
 it('resolves a reference when its item is pulled', async () => {
-  const { greetings, library, seededLibrary } = await startRuntime({
+  const { greetings, library, seededLibrary } = await startSeededRuntime({
     phrases: [{ text: 'Hello' }],
     settings: { greetingRef: UNSYNCED_REF },
   })
@@ -89,7 +84,7 @@ it('resolves a reference when its item is pulled', async () => {
 })
 
 it('replaces an unresolved reference with wording that the user chooses', async () => {
-  const { greetings } = await startRuntime({
+  const { greetings } = await startSeededRuntime({
     settings: { greetingRef: UNSYNCED_REF },
   })
 
@@ -99,7 +94,7 @@ it('replaces an unresolved reference with wording that the user chooses', async 
 })
 
 it('reuses the phrase when the same wording is chosen again', async () => {
-  const { greetings, library } = await startRuntime()
+  const { greetings, library } = await startSeededRuntime()
   await greetings.saveSlotText('greeting', 'Hello')
   greetings.setSlotItem('greeting', null)
 
@@ -111,7 +106,7 @@ it('reuses the phrase when the same wording is chosen again', async () => {
 })
 
 it('counts slot wording toward the free phrase limit', async () => {
-  const { greetings } = await startRuntime({
+  const { greetings } = await startSeededRuntime({
     phrases: createNumberedPhrases(10),
   })
 
@@ -121,7 +116,7 @@ it('counts slot wording toward the free phrase limit', async () => {
 })
 
 it('plays a recording that fills a slot', async () => {
-  const { greetings, services } = await startRuntime({
+  const { greetings, services } = await startSeededRuntime({
     recordings: [{ title: 'Bye', category: 'goodbye' }],
   })
 
@@ -131,7 +126,7 @@ it('plays a recording that fills a slot', async () => {
 })
 
 it('ignores a repeated tap on a slot', async () => {
-  const { greetings, playback } = await startRuntime({
+  const { greetings, playback } = await startSeededRuntime({
     phrases: [{ text: 'Hello', category: 'greeting' }],
   })
 

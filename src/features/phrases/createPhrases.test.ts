@@ -1,14 +1,11 @@
 import { createFakeServices } from '@dev/fakes/createFakeServices'
 import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { savePhraseText } from '@dev/testing/sync/deviceActions'
 import { waitForDelay } from '@/utils/waitForDelay'
 
 async function startPhrases({ phraseCount = 0, isPremium = false } = {}) {
   const runtime = await startTestRuntime(createFakeServices({ isPremium }))
-  const saveText = (text, phraseId?) =>
-    runtime.phrases.savePhrase(
-      { text, label: '', category: 'general', voiceId: null, favourite: false },
-      phraseId
-    )
+  const saveText = (text, phraseId?) => savePhraseText(runtime, text, phraseId)
   const savedPhrases = await Promise.all(
     Array.from({ length: phraseCount }, (_, index) =>
       saveText(`Phrase ${index}`)

@@ -1,7 +1,6 @@
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
-import { createSeededServices } from '@dev/sample-data/createSeededServices'
 import { createNumberedRecordings } from '@dev/sample-data/sampleData'
-import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
 
 const INPUT = { title: 'Good night', category: 'general', favourite: false }
 
@@ -10,8 +9,7 @@ async function createTestDraft({
   audioFormat = 'm4a',
   ...options
 } = {}) {
-  const { services } = await createSeededServices(options)
-  const { library, recordings } = await startTestRuntime(services)
+  const { library, recordings, services } = await startSeededRuntime(options)
   const bytes = createAudioBytes({ durationSec })
   const path = `drafts/clip.${audioFormat}`
   services.fileStorage.writeFile(path, bytes)

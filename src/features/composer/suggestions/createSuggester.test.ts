@@ -1,12 +1,10 @@
-import { createSeededServices } from '@dev/sample-data/createSeededServices'
-import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
 
 async function startSuggester(options = {}) {
-  const { services, phrases } = await createSeededServices({
+  const runtime = await startSeededRuntime({
     speechSynthesizer: { mode: 'instant' },
     ...options,
   })
-  const runtime = await startTestRuntime(services)
   const { calls, composer } = runtime
   jest.useFakeTimers()
   composer.setFocused(true)
@@ -32,7 +30,7 @@ async function startSuggester(options = {}) {
 
   return {
     ...runtime,
-    savedPhrases: phrases,
+    savedPhrases: runtime.seededLibrary.phrases,
     getSuggestions,
     sendLine,
     completeCall,

@@ -1,10 +1,8 @@
-import { createSeededServices } from '@dev/sample-data/createSeededServices'
 import { createNumberedRecordings } from '@dev/sample-data/sampleData'
-import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
 
 async function importFile(file, { injectFault, ...options } = {}) {
-  const { services } = await createSeededServices(options)
-  const { library, recordings } = await startTestRuntime(services)
+  const { library, recordings, services } = await startSeededRuntime(options)
   services.filePicker.setNextFile(file)
   injectFault?.(services)
   const result = await recordings.importRecording('Default title')

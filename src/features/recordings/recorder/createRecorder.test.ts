@@ -1,14 +1,12 @@
 import { createStore } from 'zustand/vanilla'
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
-import { createSeededServices } from '@dev/sample-data/createSeededServices'
-import { startTestRuntime } from '@dev/testing/startTestRuntime'
+import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
 import { createRecorder } from './createRecorder'
 
 afterEach(() => jest.useRealTimers())
 
 async function createTestRecorder(options) {
-  const { services } = await createSeededServices(options)
-  const { premium, recordings } = await startTestRuntime(services)
+  const { premium, recordings, services } = await startSeededRuntime(options)
   jest.useFakeTimers()
   const callStore = createStore(() => ({ isInCall: false }))
   const recorder = createRecorder({
