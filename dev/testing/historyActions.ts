@@ -1,6 +1,6 @@
 import type { SeededServicesOptions } from '@dev/sample-data/createSeededServices'
 import type { HistorySession } from '@/features/history/HistorySession'
-import { startSeededRuntime, type TestRuntime } from './startSeededRuntime'
+import { startSeededRuntime, type TestRuntime } from './startTestRuntime'
 
 const MAX_SESSION_COUNT = 1000
 
