@@ -11,7 +11,7 @@ import type {
   ServerAccount,
   ServerLimits,
 } from '@dev/sync-server/ServerAccount'
-import { startSeededRuntime, type TestRuntime } from '../startSeededRuntime'
+import { startSeededRuntime, type TestRuntime } from '../startTestRuntime'
 
 type Interceptor = (
   forwardRequest: () => Promise<Response>,
