@@ -1,4 +1,4 @@
-import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
+import { startSeededRuntime } from '@dev/testing/startTestRuntime'
 
 async function startSuggester(options = {}) {
   const runtime = await startSeededRuntime({
