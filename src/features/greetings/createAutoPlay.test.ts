@@ -1,5 +1,5 @@
 import { renderApp } from '@dev/testing/renderApp'
-import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
+import { startSeededRuntime } from '@dev/testing/startTestRuntime'
 import { GREETING_DELAY_MS } from './createAutoPlay'
 
 const AUTO_PLAY_OPTIONS = {
