@@ -1,5 +1,5 @@
 import { createNumberedPhrases } from '@dev/sample-data/sampleData'
-import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
+import { startSeededRuntime } from '@dev/testing/startTestRuntime'
 import { LimitExceededError } from '@/features/premium/limits'
 
 const UNSYNCED_REF = { type: 'phrase', id: 'unsynced' }
