@@ -1,6 +1,6 @@
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
 import { createNumberedRecordings } from '@dev/sample-data/sampleData'
-import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
+import { startSeededRuntime } from '@dev/testing/startTestRuntime'
 
 const INPUT = { title: 'Good night', category: 'general', favourite: false }
 
