@@ -1,5 +1,5 @@
 import { createNumberedRecordings } from '@dev/sample-data/sampleData'
-import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
+import { startSeededRuntime } from '@dev/testing/startTestRuntime'
 
 async function importFile(file, { injectFault, ...options } = {}) {
   const { library, recordings, services } = await startSeededRuntime(options)
