@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla'
 import { createAudioBytes } from '@dev/fakes/audio/syntheticAudio'
-import { startSeededRuntime } from '@dev/testing/startSeededRuntime'
+import { startSeededRuntime } from '@dev/testing/startTestRuntime'
 import { createRecorder } from './createRecorder'
 
 afterEach(() => jest.useRealTimers())
