@@ -15,7 +15,12 @@ function startFeatures(runtime: AppRuntime): Unsubscribe {
     runtime.history.start(),
     runtime.sync.start(),
     runtime.composer.start(),
-    runtime.announcer.start()
+    runtime.announcer.start(),
+    // Each of these reads storage only if it has not succeeded yet.
+    runtime.services.appLifecycle.subscribeToForeground(() => {
+      void runtime.settings.loadSettings()
+      void runtime.library.loadItems()
+    })
   )
 }
 

@@ -1,7 +1,7 @@
 import { createFakeKeyValueStorage } from '@dev/fakes/createFakeKeyValueStorage'
 import { waitForDelay } from '@/utils/waitForDelay'
 import { createSettings } from './createSettings'
-import { DEFAULT_SETTINGS } from './settingsSchema'
+import { FALLBACK_SETTINGS } from './settingsSchema'
 
 async function loadSettings(storage = createFakeKeyValueStorage()) {
   const settings = createSettings(storage)
@@ -40,12 +40,12 @@ describe('storage', () => {
     })
   })
 
-  it('uses the defaults when storage cannot be read', async () => {
+  it('uses the fallback values when storage cannot be read', async () => {
     const storage = createFakeKeyValueStorage()
     storage.failAllCalls()
 
     expect((await loadSettings(storage)).getState()).toMatchObject(
-      DEFAULT_SETTINGS
+      FALLBACK_SETTINGS
     )
   })
 

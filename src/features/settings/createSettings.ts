@@ -16,6 +16,7 @@ import {
 import {
   DEFAULT_SETTINGS,
   DEVICE_SETTING_NAMES,
+  FALLBACK_SETTINGS,
   type Pronunciation,
   type SettingValues,
 } from './settingsSchema'
@@ -29,7 +30,7 @@ export interface SettingsState extends SettingValues {
 
 export interface Settings {
   store: StoreApi<SettingsState>
-  /** Never rejects. A failed read keeps the default, and the next edit retries it. */
+  /** Never rejects. Until a read succeeds, each call and each edit retries it. */
   loadSettings: () => Promise<void>
   /** Takes effect at once; storage follows in the background. */
   updateSettings: (values: Partial<SettingValues>) => void
@@ -52,7 +53,7 @@ function selectSyncedEntries(entries: SettingEntries): SettingEntries {
 
 export function createSettings(storage: KeyValueStorage): Settings {
   const store = createStore<SettingsState>(() => ({
-    ...DEFAULT_SETTINGS,
+    ...FALLBACK_SETTINGS,
     pronunciations: [],
     saveFailure: null,
   }))
@@ -60,7 +61,14 @@ export function createSettings(storage: KeyValueStorage): Settings {
   const storedEntries = new WeakSet<SettingEntry>()
   const syncedEdits = createEmitter()
   const runExclusive = createMutex()
-  let shouldReload = false
+  let isLoaded = false
+
+  function getValues(): SettingValues {
+    return getSettingValues(
+      entries,
+      isLoaded ? DEFAULT_SETTINGS : FALLBACK_SETTINGS
+    )
+  }
 
   function applyEntries(changedEntries: SettingEntries): void {
     if (changedEntries.size === 0) return
@@ -68,14 +76,17 @@ export function createSettings(storage: KeyValueStorage): Settings {
     const pronunciations = [...changedEntries.keys()].some(isPronunciationKey)
       ? getPronunciations(entries)
       : store.getState().pronunciations
-    store.setState({ ...getSettingValues(entries), pronunciations })
+    store.setState({ ...getValues(), pronunciations })
   }
 
   async function loadSettings(): Promise<void> {
+    if (isLoaded) return
     const stored = await readSettingEntries(storage)
-    shouldReload = stored.hasReadError
     for (const entry of stored.entries.values()) storedEntries.add(entry)
     applyEntries(selectNewerEntries(stored.entries, entries))
+    if (stored.hasReadError) return
+    isLoaded = true
+    store.setState(getValues())
   }
 
   function flushChanges(): Promise<void> {
@@ -105,7 +116,7 @@ export function createSettings(storage: KeyValueStorage): Settings {
     )
     applyEntries(editedEntries)
     void flushChanges()
-    if (shouldReload) void loadSettings()
+    void loadSettings()
     if (selectSyncedEntries(editedEntries).size > 0) syncedEdits.emit()
   }
 

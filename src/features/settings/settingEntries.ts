@@ -2,7 +2,6 @@ import { v5 as createNameUuid } from 'uuid'
 import { z, type ZodType } from 'zod'
 import { normalizeWord } from './normalizeWord'
 import {
-  DEFAULT_SETTINGS,
   pronunciationSchema,
   settingsSchema,
   type Pronunciation,
@@ -71,11 +70,14 @@ export function isEntryNewer(
   return JSON.stringify(entry.value) > JSON.stringify(otherEntry.value)
 }
 
-export function getSettingValues(entries: SettingEntries): SettingValues {
+export function getSettingValues(
+  entries: SettingEntries,
+  defaults: SettingValues
+): SettingValues {
   const overrides = [...entries]
     .filter(([key]) => isSettingName(key))
     .map(([key, entry]) => [key, entry.value] as const)
-  return { ...DEFAULT_SETTINGS, ...Object.fromEntries(overrides) }
+  return { ...defaults, ...Object.fromEntries(overrides) }
 }
 
 export function getPronunciations(entries: SettingEntries): Pronunciation[] {

@@ -47,6 +47,16 @@ export type SettingName = keyof SettingValues
 
 export const DEFAULT_SETTINGS: SettingValues = settingsSchema.parse({})
 
+/**
+ * The defaults until storage has been read. Onboarding must not cover Talk, and
+ * History must not store a call for a user who may have turned it off.
+ */
+export const FALLBACK_SETTINGS: SettingValues = {
+  ...DEFAULT_SETTINGS,
+  keepHistory: false,
+  onboardingDone: true,
+}
+
 /** These are never synced. */
 export const DEVICE_SETTING_NAMES: readonly string[] = [
   'syncEnabled',
