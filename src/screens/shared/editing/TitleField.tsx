@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { useController } from 'react-hook-form'
+import { useFormState } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { TextField } from '@/components/TextField'
 import { MAX_TITLE_LENGTH } from '@/features/library/textSchemas'
+import { ValidatedTextField } from './ValidatedTextField'
 
 interface TitleFieldProps {
   /** A phrase's `label` or a recording's `title`, in the enclosing form. */
@@ -15,26 +15,17 @@ export function TitleField({
   selectTextOnFocus,
 }: TitleFieldProps): ReactElement {
   const { t } = useTranslation()
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState: { error, isDirty },
-  } = useController<Record<typeof name, string>>({ name })
-  const errorMessage =
-    error?.type === 'too_small'
-      ? t('library.editor.titleRequired')
-      : t('common.tooLong', { limit: MAX_TITLE_LENGTH })
+  const { dirtyFields } = useFormState<Record<typeof name, string>>({ name })
 
   return (
-    <TextField
-      ref={ref}
+    <ValidatedTextField
+      name={name}
       label={t(`library.editor.${name}`)}
-      value={value}
-      error={error && errorMessage}
-      onChangeText={onChange}
-      onBlur={onBlur}
+      limit={MAX_TITLE_LENGTH}
+      requiredMessage={t('library.editor.titleRequired')}
       enterKeyHint="done"
       // Only a suggested title is selected: a stray key must not erase typing.
-      selectTextOnFocus={selectTextOnFocus && !isDirty}
+      selectTextOnFocus={selectTextOnFocus && !dirtyFields[name]}
     />
   )
 }

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next'
 import { TextField } from '@/components/TextField'
 
 interface ValidatedTextFieldProps extends ComponentProps<typeof TextField> {
-  /** A required string field of the enclosing form. */
+  /** A string field of the enclosing form. */
   name: string
   /** The schema's maximum length. Longer text is flagged, never truncated. */
   limit: number
