@@ -15,7 +15,7 @@ export function createNamedVoice(
 
 export const FREE_VOICE = createNamedVoice('Samantha', 'en-US')
 export const PREMIUM_VOICE = createNamedVoice('Ava', 'en-US', 'premium')
-export const FRENCH_VOICE = createNamedVoice('Thomas', 'fr-FR')
+const FRENCH_VOICE = createNamedVoice('Thomas', 'fr-FR')
 
 /** Few enough that the virtualized list renders every row. */
 export const TEST_VOICES = [FREE_VOICE, PREMIUM_VOICE, FRENCH_VOICE]

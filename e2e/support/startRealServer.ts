@@ -8,7 +8,7 @@ import { PROJECT_ROOT } from './createBaseConfig'
 
 const SERVER_ROOT = path.join(PROJECT_ROOT, 'server')
 
-export interface RealServer {
+interface RealServer {
   url: string
   /** Stops the process and drops its database. */
   stopServer: () => Promise<void>

@@ -38,7 +38,7 @@ const TONES = {
   },
 } satisfies Record<string, ControlColors & { icon: IconName }>
 
-export type NoticeTone = keyof typeof TONES
+type NoticeTone = keyof typeof TONES
 
 /** A pressable notice cannot contain other controls. */
 type NoticeControls =

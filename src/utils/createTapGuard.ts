@@ -1,6 +1,6 @@
 export const REPEAT_INTERVAL_MS = 500
 
-export type AcceptTap = (controlId: string) => boolean
+type AcceptTap = (controlId: string) => boolean
 
 /**
  * Filters the repeated taps that a tremor causes. The returned function is

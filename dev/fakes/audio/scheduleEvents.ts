@@ -1,6 +1,6 @@
 export type CancelOutput = () => void
 
-export interface ScheduledEvent {
+interface ScheduledEvent {
   delayMs: number
   emit: () => void
 }

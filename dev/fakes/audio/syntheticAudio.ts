@@ -1,6 +1,6 @@
 export type SyntheticAudioFormat = 'm4a' | 'mp3' | 'wav' | 'aac'
 
-export interface SyntheticAudio {
+interface SyntheticAudio {
   format: SyntheticAudioFormat
   durationSec: number
 }

@@ -19,7 +19,7 @@ type Interceptor = (
 ) => Response | Promise<Response>
 
 /** One user's cloud account and the in-memory server. */
-export interface SyncNetwork {
+interface SyncNetwork {
   server: InMemoryServer
   cloudAccount: FakeCloudAccount
   /** The options of a premium device on this network, with sync on. */

@@ -12,7 +12,7 @@ import type { RecordEntity, RecordVersion } from './record.entity.js'
 import type { RecordChange } from './record.schemas.js'
 import type { RecordStatements } from './record.sql.js'
 
-export interface ChangeQuery {
+interface ChangeQuery {
   accountId: string
   /** Exclusive lower bound of `server_updated_at`. */
   since: Date

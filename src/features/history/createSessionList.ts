@@ -6,7 +6,7 @@ import type { SessionSummary } from './HistorySession'
 
 export const SESSION_PAGE_SIZE = 40
 
-export interface SessionListState {
+interface SessionListState {
   /** Newest first. Null until the first successful read. */
   sessions: SessionSummary[] | null
   hasNextPage: boolean
@@ -15,7 +15,7 @@ export interface SessionListState {
 }
 
 /** The pages of History that a list has loaded. Its methods never reject. */
-export interface SessionList {
+interface SessionList {
   store: StoreApi<SessionListState>
   /** Reads the first page, or as many sessions as are loaded already. */
   refreshSessions: () => Promise<void>

@@ -5,7 +5,7 @@ export const AUDIO_FORMATS = ['m4a', 'mp3', 'wav', 'aac'] as const
 export type AudioFormat = (typeof AUDIO_FORMATS)[number]
 
 /** Only a pulled or restored recording can lack its file. */
-export type MediaState = 'available' | 'downloading' | 'missing'
+type MediaState = 'available' | 'downloading' | 'missing'
 
 /** The fields that the library assigns when it saves an item. */
 export interface ItemMetadata {

@@ -30,7 +30,7 @@ export type LineOutcome =
 
 export type LineProgress = { status: 'queued' | 'speaking' } | LineOutcome
 
-export type LineStatus = LineProgress['status']
+type LineStatus = LineProgress['status']
 
 /** One entry of the transcript. */
 export type Line = LineProgress & {

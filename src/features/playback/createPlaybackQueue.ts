@@ -2,7 +2,7 @@ import type { TextRange } from '@/utils/TextRange'
 import type { LineOutcome } from './Line'
 import { runStep, type CancelStep, type PlaybackStep } from './runStep'
 
-export interface QueueItem {
+interface QueueItem {
   /** Identifies the control that requested the item. */
   sourceId?: string
   isPreview: boolean
@@ -13,12 +13,12 @@ export interface QueueItem {
   onEnd: (outcome: LineOutcome) => void
 }
 
-export interface QueueListener {
+interface QueueListener {
   onItemsChange: (items: readonly QueueItem[]) => void
   onStepEnd: () => void
 }
 
-export interface PlaybackQueue {
+interface PlaybackQueue {
   enqueueItem: (item: QueueItem) => void
   /** Ends the matching items as `stopped`. The others continue. */
   stopItems: (predicate: (item: QueueItem) => boolean) => void

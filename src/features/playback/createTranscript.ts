@@ -24,7 +24,7 @@ export interface Transcript {
   removeEndedLines: () => void
 }
 
-export function isLinePending({ status }: Line): boolean {
+function isLinePending({ status }: Line): boolean {
   return status === 'queued' || status === 'speaking'
 }
 

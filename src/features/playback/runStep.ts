@@ -15,7 +15,7 @@ export interface PlaybackStep {
   stopOutput: () => void
 }
 
-export interface StepListener {
+interface StepListener {
   onStart: () => void
   onWord: (range: TextRange) => void
   onEnd: (failure: LineFailure | null) => void

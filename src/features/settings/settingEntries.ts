@@ -59,7 +59,7 @@ export function selectNewerEntries(
 }
 
 /** A tie is decided by value, so that every device picks the same entry. */
-export function isEntryNewer(
+function isEntryNewer(
   entry: SettingEntry,
   otherEntry: SettingEntry | undefined
 ): boolean {

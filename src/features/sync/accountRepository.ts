@@ -7,7 +7,7 @@ import type { SqlStatement } from '@/services/database/Database'
 const cursorSchema = z.iso.datetime().nullable().catch(null)
 
 /** The account that the library syncs with, and the position of its last pull. */
-export interface LinkedAccount {
+interface LinkedAccount {
   keyPrefix: string
   /** Null until the first pull. */
   syncAccountId: string | null

@@ -1,7 +1,7 @@
 import { milliseconds } from 'date-fns/milliseconds'
 import type { FailedTransfer } from './FailedTransfer'
 
-export interface Backoff {
+interface Backoff {
   initialDelayMs: number
   maxDelayMs: number
 }

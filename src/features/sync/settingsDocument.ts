@@ -10,7 +10,7 @@ const settingsDocumentSchema = z.looseObject({
   entries: z.record(z.string(), z.unknown()),
 })
 
-export type SettingsDocument = z.infer<typeof settingsDocumentSchema>
+type SettingsDocument = z.infer<typeof settingsDocumentSchema>
 
 export const EMPTY_SETTINGS_DOCUMENT: SettingsDocument = { entries: {} }
 

@@ -2,14 +2,14 @@ import type { VoiceInfo } from '@/services/speech-synthesizer/SpeechSynthesizer'
 
 export type FallbackReason = 'missing' | 'locked'
 
-export interface ResolvedVoice {
+interface ResolvedVoice {
   /** Null is the system default voice. */
   voiceId: string | null
   /** Why the system default replaces the requested voice. */
   fallbackReason: FallbackReason | null
 }
 
-export interface VoiceRequest {
+interface VoiceRequest {
   voiceId: string | null
   /** Accepts any Personal Voice when `voiceId` is not on this device. */
   usePersonalVoice: boolean

@@ -2,7 +2,7 @@ import type { AudioContext } from 'react-native-audio-api'
 import { loadAudioApi } from '@/services/audio-output/loadAudioApi'
 
 /** The caller serializes its calls: natively they run on a thread pool. */
-export interface PlaybackEngine {
+interface PlaybackEngine {
   /** Resolves to null when the output device cannot be started. */
   resumeContext: () => Promise<AudioContext | null>
   suspendContext: () => Promise<void>

@@ -20,7 +20,7 @@ export interface HttpResponse {
   retryAfterHeader: string | null
 }
 
-export type TransportFailure = 'timeout' | 'unreachable'
+type TransportFailure = 'timeout' | 'unreachable'
 
 export class TransportError extends Error {
   readonly failure: TransportFailure

@@ -1,6 +1,6 @@
 import { TransportError } from './HttpTransport'
 
-export interface Transfer<Result> {
+interface Transfer<Result> {
   result: Promise<Result>
   abortTransfer: () => void
 }

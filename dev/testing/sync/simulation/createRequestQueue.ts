@@ -9,7 +9,7 @@ export const REQUEST_FAULTS = [
 export type RequestFault = (typeof REQUEST_FAULTS)[number]
 
 /** Holds each request, and then its response, until the simulation delivers it. */
-export interface RequestQueue {
+interface RequestQueue {
   fetch: FetchFunction
   isEmpty: () => boolean
   /** `index` wraps around the queue. A fault has no effect on a response. */

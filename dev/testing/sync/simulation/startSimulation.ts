@@ -14,7 +14,7 @@ export const DEVICE_COUNT = 3
 /** Enough to push, to restore audio that a race erased, and to download it. */
 const CONVERGENCE_ROUND_COUNT = 3
 
-export type Action =
+type Action =
   | {
       type: 'edit'
       editType: EditType
@@ -26,7 +26,7 @@ export type Action =
   | { type: 'setOnline'; isOnline: boolean }
   | { type: 'startCycle' | 'completeCycle' | 'restart' }
 
-export interface SimulationEvent {
+interface SimulationEvent {
   deviceIndex: number
   action: Action
   /** Kills the device if it takes more steps than this in response to the action. */
@@ -34,7 +34,7 @@ export interface SimulationEvent {
 }
 
 /** Needs Jest's fake timers. The same events always give the same result. */
-export interface Simulation {
+interface Simulation {
   devices: SimulatedDevice[]
   savedVersions: SavedVersion[]
   /** Resolves to true when the device was killed and restarted. */

@@ -16,7 +16,7 @@ const BREAK_PATTERNS = [
   LAST_CODE_POINT_END,
 ]
 
-export interface Sentence {
+interface Sentence {
   text: string
   /** The index of `text` in the input. */
   startIndex: number

@@ -10,7 +10,7 @@ export interface MeterState {
 }
 
 /** A store of its own, because it changes ten times a second. */
-export interface RecorderMeter {
+interface RecorderMeter {
   store: StoreApi<MeterState>
   resetMeter: () => void
   /** Shows the most recent levels. */
