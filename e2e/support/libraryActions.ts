@@ -1,5 +1,5 @@
 import type { Page } from '@playwright/test'
-import { openTab } from './appActions'
+import { clickButton, openTab } from './appActions'
 
 export async function openLibrary(
   page: Page,
