@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { radii, spacing, typography } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 interface BadgeProps {
   label: string
@@ -24,9 +24,9 @@ export function Badge({
       {icon && (
         <Icon name={icon} size={typography.small.fontSize} color={color} />
       )}
-      <AppText variant="small" color={color}>
+      <ThemedText variant="small" color={color}>
         {label}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

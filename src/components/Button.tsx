@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { PressableSurface, type ControlProps } from './PressableSurface'
 import { Spinner } from './Spinner'
 import { getControlColors, type ControlVariant } from './theme/getControlColors'
 import { iconSizes, radii, sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 export interface ButtonProps extends ControlProps {
   label: string
@@ -49,14 +49,14 @@ export function Button({
       {icon && !isLoading && (
         <Icon name={icon} size={iconSizes.sm} color={content} />
       )}
-      <AppText
+      <ThemedText
         variant={size === 'large' ? 'bodyStrong' : 'label'}
         color={content}
         align="center"
         style={styles.label}
       >
         {label}
-      </AppText>
+      </ThemedText>
       {trailingIcon && (
         <Icon name={trailingIcon} size={iconSizes.sm} color={content} />
       )}

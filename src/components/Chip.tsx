@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
-import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { PressableSurface, type ControlProps } from './PressableSurface'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { radii, sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 const ICON_SIZE = 16
 
@@ -31,14 +31,14 @@ export function Chip({
       {...controlProps}
     >
       {icon && <Icon name={icon} size={ICON_SIZE} color={contentColor} />}
-      <AppText
+      <ThemedText
         variant="label"
         color={contentColor}
         numberOfLines={1}
         style={styles.label}
       >
         {label}
-      </AppText>
+      </ThemedText>
     </PressableSurface>
   )
 }

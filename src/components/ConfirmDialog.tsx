@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
 import { Button } from './Button'
 import { ModalCard } from './ModalCard'
 import { RepeatedTapBlocker } from './RepeatedTapBlocker'
 import { spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 import type { ModalState } from './useModal'
 
 interface ConfirmDialogProps {
@@ -32,7 +32,7 @@ export function ConfirmDialog({
 
   return (
     <ModalCard modal={modal} title={title} position="center">
-      {message ? <AppText color="textMuted">{message}</AppText> : null}
+      {message ? <ThemedText color="textMuted">{message}</ThemedText> : null}
       <View style={styles.actions}>
         <Button
           label={cancelLabel ?? t('common.cancel')}

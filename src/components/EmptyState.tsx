@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
 import type { IconName } from './Icon'
 import { IconCircle } from './IconCircle'
 import { spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 interface EmptyStateProps {
   icon: IconName
@@ -36,13 +36,18 @@ export function EmptyState({
         backgroundColor={isError ? 'dangerTint' : 'accentTint'}
       />
       <View role={isError ? 'alert' : undefined} style={styles.text}>
-        <AppText role="heading" aria-level={2} variant="title" align="center">
+        <ThemedText
+          role="heading"
+          aria-level={2}
+          variant="title"
+          align="center"
+        >
           {title}
-        </AppText>
+        </ThemedText>
         {message ? (
-          <AppText color="textMuted" align="center">
+          <ThemedText color="textMuted" align="center">
             {message}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
       {children ? <View style={styles.actions}>{children}</View> : null}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { iconSizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 import { useAnnouncement } from './useAnnouncement'
 
 export function FieldError({ message }: { message: string }): ReactElement {
@@ -11,9 +11,9 @@ export function FieldError({ message }: { message: string }): ReactElement {
   return (
     <View accessible role="alert" style={styles.error}>
       <Icon name="circle-alert" size={iconSizes.sm} color="danger" />
-      <AppText variant="captionStrong" color="danger" style={styles.message}>
+      <ThemedText variant="captionStrong" color="danger" style={styles.message}>
         {message}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from './AppText'
 import { Button } from './Button'
 import { ModalCard } from './ModalCard'
 import { spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 import type { ModalState } from './useModal'
 
 interface MessageDialogProps {
@@ -22,7 +22,7 @@ export function MessageDialog({
 
   return (
     <ModalCard modal={modal} title={title} position="center">
-      <AppText color="textMuted">{message}</AppText>
+      <ThemedText color="textMuted">{message}</ThemedText>
       <Button
         label={t('common.ok')}
         onPress={modal.close}

@@ -7,9 +7,9 @@ import Animated, {
 } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { REPEAT_INTERVAL_MS } from '@/utils/createTapGuard'
-import { AppText } from './AppText'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { ANIMATION_DURATION_MS, radii, sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 import type { ModalState } from './useModal'
 
 const ENTRANCE_OFFSET = 24
@@ -54,14 +54,14 @@ export function ModalCard({
             position === 'bottom' ? styles.bottomContent : styles.centerContent
           }
         >
-          <AppText
+          <ThemedText
             role="heading"
             aria-level={2}
             variant="title"
             numberOfLines={4}
           >
             {title}
-          </AppText>
+          </ThemedText>
           {children}
         </ScrollView>
         {footer}

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import { PressableSurface } from './PressableSurface'
 import type { ControlColors } from './theme/getControlColors'
 import { iconSizes, radii, sizes, spacing } from './theme/tokens'
 import { useTheme } from './theme/useTheme'
+import { ThemedText } from './ThemedText'
 
 /** Below this width, the action wraps under the message. */
 const MIN_MESSAGE_WIDTH = 170
@@ -77,16 +77,16 @@ export function Notice({
     </View>
   )
   const textElement = (
-    <AppText
+    <ThemedText
       variant="callout"
       color={content}
       style={[styles.message, { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}
     >
       {title ? (
-        <AppText variant="label" color={content}>{`${title} `}</AppText>
+        <ThemedText variant="label" color={content}>{`${title} `}</ThemedText>
       ) : null}
       {message}
-    </AppText>
+    </ThemedText>
   )
 
   if (onPress) {
@@ -119,9 +119,9 @@ export function Notice({
             onPress={action.onPress}
             style={styles.control}
           >
-            <AppText variant="label" color={content}>
+            <ThemedText variant="label" color={content}>
               {action.label}
-            </AppText>
+            </ThemedText>
           </PressableSurface>
         )}
       </View>

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
 import { Icon, type IconName } from './Icon'
 import type { ColorName } from './theme/themes'
 import { sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 export interface RowContentProps {
   title: string
@@ -41,34 +41,34 @@ export function RowContent({
       <View style={styles.textColumn}>
         <View style={styles.wrappingRow}>
           <View style={[styles.wrappingRow, styles.titleGroup]}>
-            <AppText
+            <ThemedText
               variant="bodyStrong"
               color={color}
               numberOfLines={numberOfLines}
               style={styles.text}
             >
               {title}
-            </AppText>
+            </ThemedText>
             {badge}
           </View>
           {value ? (
-            <AppText
+            <ThemedText
               variant={caption ? 'caption' : 'body'}
               color="textMuted"
               style={styles.text}
             >
               {value}
-            </AppText>
+            </ThemedText>
           ) : null}
         </View>
         {caption ? (
-          <AppText
+          <ThemedText
             variant="caption"
             color="textMuted"
             numberOfLines={numberOfLines}
           >
             {caption}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
       {accessory}

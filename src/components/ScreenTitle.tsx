@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
 import { sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 interface ScreenTitleProps {
   title: string
@@ -15,14 +15,14 @@ export function ScreenTitle({
 }: ScreenTitleProps): ReactElement {
   return (
     <View style={[styles.wrappingRow, styles.header]}>
-      <AppText
+      <ThemedText
         role="heading"
         variant="display"
         numberOfLines={1}
         adjustsFontSizeToFit
       >
         {title}
-      </AppText>
+      </ThemedText>
       {children ? <View style={styles.wrappingRow}>{children}</View> : null}
     </View>
   )

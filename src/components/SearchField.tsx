@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
-import { AppTextInput } from './AppTextInput'
 import { Icon } from './Icon'
 import { IconButton } from './IconButton'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { iconSizes, radii, sizes, spacing } from './theme/tokens'
+import { ThemedTextInput } from './ThemedTextInput'
 
 interface SearchFieldProps {
   /** The placeholder and accessible name. */
@@ -26,7 +26,7 @@ export function SearchField({
   return (
     <View style={[styles.field, isFocused && styles.focused]}>
       <Icon name="search" size={iconSizes.sm} color="textMuted" />
-      <AppTextInput
+      <ThemedTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from './AppText'
 import { SectionLabel } from './SectionLabel'
 import { spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 interface SectionProps {
   title: string
@@ -21,9 +21,13 @@ export function Section({
       <View style={styles.content}>
         {children}
         {footnote ? (
-          <AppText variant="caption" color="textMuted" style={styles.footnote}>
+          <ThemedText
+            variant="caption"
+            color="textMuted"
+            style={styles.footnote}
+          >
             {footnote}
-          </AppText>
+          </ThemedText>
         ) : null}
       </View>
     </View>

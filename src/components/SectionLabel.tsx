@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, type TextProps } from 'react-native'
-import { AppText } from './AppText'
 import { spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 export function SectionLabel({ style, ...textProps }: TextProps): ReactElement {
   return (
-    <AppText
+    <ThemedText
       role="heading"
       aria-level={2}
       variant="captionStrong"

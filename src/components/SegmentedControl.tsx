@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { Pressable, View, type DimensionValue } from 'react-native'
-import { AppText } from './AppText'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { radii, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 const TRACK_PADDING = 3
 
@@ -44,13 +44,13 @@ export function SegmentedControl<Value extends string>({
                   pressed && styles.pressed,
                 ]}
               >
-                <AppText
+                <ThemedText
                   variant="label"
                   color={isSelected ? 'text' : 'textMuted'}
                   align="center"
                 >
                   {option.label}
-                </AppText>
+                </ThemedText>
               </View>
             )}
           </Pressable>

@@ -2,10 +2,10 @@ import Slider from '@react-native-community/slider'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from './AppText'
 import { IconButton } from './IconButton'
 import { sizes, spacing } from './theme/tokens'
 import { useTheme } from './theme/useTheme'
+import { ThemedText } from './ThemedText'
 
 const MIN_LABEL_WIDTH = 72
 const VALUE_FRACTION_DIGIT_COUNT = 4
@@ -56,10 +56,10 @@ export function SliderRow({
   return (
     <View style={styles.row}>
       <View aria-hidden style={{ minWidth: MIN_LABEL_WIDTH * fontScale }}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="bodyStrong">{label}</ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {formatValue(dragValue ?? value)}
-        </AppText>
+        </ThemedText>
       </View>
       <View style={styles.controls}>
         <IconButton

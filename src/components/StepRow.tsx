@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { AppText } from './AppText'
 import { IconCircle } from './IconCircle'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { radii, sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 const MARKER_SIZE = 28
 
@@ -38,18 +38,20 @@ export function StepRow({
         />
       ) : (
         <View style={styles.marker}>
-          <AppText variant="label" color="accentText">
+          <ThemedText variant="label" color="accentText">
             {stepNumber}
-          </AppText>
+          </ThemedText>
         </View>
       )}
       <View style={styles.body}>
         <View accessible>
-          <AppText variant={caption ? 'bodyStrong' : 'body'}>{title}</AppText>
+          <ThemedText variant={caption ? 'bodyStrong' : 'body'}>
+            {title}
+          </ThemedText>
           {caption ? (
-            <AppText variant="caption" color="textMuted">
+            <ThemedText variant="caption" color="textMuted">
               {caption}
-            </AppText>
+            </ThemedText>
           ) : null}
         </View>
         {children}

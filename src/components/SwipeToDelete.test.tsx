@@ -5,8 +5,8 @@ import {
   GestureHandlerRootView,
 } from 'react-native-gesture-handler'
 import { createI18n } from '@/i18n/createI18n'
-import { AppText } from './AppText'
 import { SwipeToDelete } from './SwipeToDelete'
+import { ThemedText } from './ThemedText'
 
 const i18n = createI18n(['en'])
 
@@ -17,7 +17,7 @@ function SwipeableRow(props) {
     <GestureHandlerRootView>
       <I18nextProvider i18n={i18n}>
         <SwipeToDelete {...props}>
-          <AppText>Address</AppText>
+          <ThemedText>Address</ThemedText>
         </SwipeToDelete>
       </I18nextProvider>
     </GestureHandlerRootView>

@@ -6,10 +6,10 @@ import Animated, {
   useAnimatedStyle,
   useSharedValue,
 } from 'react-native-reanimated'
-import { AppText } from './AppText'
 import { Icon } from './Icon'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 import { useSwipeGesture } from './useSwipeGesture'
 
 interface SwipeToDeleteProps {
@@ -71,9 +71,9 @@ function DeleteAction(): ReactElement {
     <View aria-hidden style={styles.backdrop}>
       <View style={styles.action}>
         <Icon name="trash-2" color="onAccent" />
-        <AppText variant="small" color="onAccent">
+        <ThemedText variant="small" color="onAccent">
           {t('common.delete')}
-        </AppText>
+        </ThemedText>
       </View>
     </View>
   )

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
-import { AppText } from './AppText'
-import { AppTextInput, type AppTextInputProps } from './AppTextInput'
 import { FieldError } from './FieldError'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { radii, sizes, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
+import { ThemedTextInput, type ThemedTextInputProps } from './ThemedTextInput'
 
-interface TextFieldProps extends AppTextInputProps {
+interface TextFieldProps extends ThemedTextInputProps {
   label: string
   /** Keeps `label` as the accessible name only. */
   isLabelHidden?: boolean
@@ -31,16 +31,16 @@ export function TextField({
   return (
     <View style={styles.field}>
       {!isLabelHidden && (
-        <AppText
+        <ThemedText
           aria-hidden
           variant="captionStrong"
           color="textMuted"
           style={styles.label}
         >
           {label}
-        </AppText>
+        </ThemedText>
       )}
-      <AppTextInput
+      <ThemedTextInput
         aria-label={label}
         aria-invalid={Boolean(error)}
         accessibilityHint={error}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { View, type StyleProp, type ViewStyle } from 'react-native'
-import { AppText } from './AppText'
 import { createThemedStyles } from './theme/createThemedStyles'
 import { radii, spacing } from './theme/tokens'
+import { ThemedText } from './ThemedText'
 
 interface UsageMeterProps {
   /** States both numbers, since screen readers skip the bar. */
@@ -23,9 +23,9 @@ export function UsageMeter({
 
   return (
     <View style={[styles.meter, style]}>
-      <AppText variant="caption" color="textMuted">
+      <ThemedText variant="caption" color="textMuted">
         {label}
-      </AppText>
+      </ThemedText>
       <View style={styles.track}>
         <View
           style={[

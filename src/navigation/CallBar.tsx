@@ -3,13 +3,13 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { ContentColumn } from '@/components/ContentColumn'
 import { Icon } from '@/components/Icon'
 import { IconCircle } from '@/components/IconCircle'
 import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { iconSizes, radii, sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { formatDuration } from '@/i18n/formatDuration'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { StopButton } from '@/screens/shared/StopButton'
@@ -22,9 +22,9 @@ function CallTimer({ startedAt }: { startedAt: string }): ReactElement {
   const duration = formatDuration(useElapsedSeconds(startedAt), 'mm:ss')
 
   return (
-    <AppText variant="label" color="success" style={styles.timer}>
+    <ThemedText variant="label" color="success" style={styles.timer}>
       {t('talk.banner.joined', { duration })}
-    </AppText>
+    </ThemedText>
   )
 }
 
@@ -53,9 +53,9 @@ export function CallBar(): ReactElement | null {
           />
           <View style={styles.text}>
             <CallTimer startedAt={session.startedAt} />
-            <AppText variant="caption" color="success">
+            <ThemedText variant="caption" color="success">
               {t('common.backToTalk')}
-            </AppText>
+            </ThemedText>
           </View>
           <Icon name="chevron-right" size={iconSizes.sm} color="success" />
         </PressableSurface>

@@ -5,10 +5,10 @@ import {
 import { useContext, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { Platform, Pressable, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 
 const TABS = {
   Talk: { icon: 'message-square-text', labelKey: 'common.tabs.talk' },
@@ -105,7 +105,7 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactElement {
           >
             <Icon name={TABS[name].icon} color={color} />
           </View>
-          <AppText
+          <ThemedText
             variant="small"
             color={color}
             numberOfLines={1}
@@ -114,7 +114,7 @@ function Tab({ name, isSelected, onPress }: TabProps): ReactElement {
             style={styles.label}
           >
             {label}
-          </AppText>
+          </ThemedText>
         </>
       )}
     </Pressable>

@@ -42,7 +42,10 @@ export function createSyncNetwork(limits?: Partial<ServerLimits>): SyncNetwork {
   const cloudAccount = createFakeCloudAccount()
   const rules: { route: string; interceptor: Interceptor; count: number }[] = []
 
-  async function fetch(url: string, init: RequestInit): Promise<Response> {
+  async function dispatchRequest(
+    url: string,
+    init: RequestInit
+  ): Promise<Response> {
     const requestLine = `${init.method} ${new URL(url).pathname}`
     const rule = rules.find(
       ({ route, count }) => count > 0 && requestLine.startsWith(route)
@@ -56,7 +59,13 @@ export function createSyncNetwork(limits?: Partial<ServerLimits>): SyncNetwork {
     overrides: SeededServicesOptions = {}
   ): SeededServicesOptions {
     const settings = { syncEnabled: true, ...overrides.settings }
-    return { isPremium: true, cloudAccount, fetch, ...overrides, settings }
+    return {
+      isPremium: true,
+      cloudAccount,
+      fetch: dispatchRequest,
+      ...overrides,
+      settings,
+    }
   }
 
   return {

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { ListRow } from '@/components/ListRow'
 import { Logo } from '@/components/Logo'
 import { RowGroup } from '@/components/RowGroup'
 import { ScrollScreen } from '@/components/ScrollScreen'
 import { Section } from '@/components/Section'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { config } from '@/config'
 import type { StackScreenProps } from '@/navigation/types'
 import { useOpenLegalPage } from '@/screens/shared/useOpenLegalPage'
@@ -24,12 +24,12 @@ export function AboutScreen({
       <View style={styles.header}>
         <Logo size={72} />
         <View accessible>
-          <AppText variant="display" align="center">
+          <ThemedText variant="display" align="center">
             {t('common.appName')}
-          </AppText>
-          <AppText variant="caption" color="textMuted" align="center">
+          </ThemedText>
+          <ThemedText variant="caption" color="textMuted" align="center">
             {t('about.version', { version: config.appVersion })}
-          </AppText>
+          </ThemedText>
         </View>
       </View>
       <PrivacySummary />

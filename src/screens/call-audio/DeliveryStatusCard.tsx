@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { IconCircle } from '@/components/IconCircle'
 import { spacing } from '@/components/theme/tokens'
 import { useTheme } from '@/components/theme/useTheme'
+import { ThemedText } from '@/components/ThemedText'
 import type { DeliveryStatus } from './getDeliveryStatus'
 
 const APPEARANCES = {
@@ -30,16 +30,16 @@ export function DeliveryStatusCard({
     <Card role="status" style={{ backgroundColor: colors[`${color}Tint`] }}>
       <View style={styles.header}>
         <IconCircle icon={icon} color="onAccent" backgroundColor={color} />
-        <AppText
+        <ThemedText
           role="heading"
           aria-level={2}
           variant="title"
           style={styles.title}
         >
           {t(`callAudio.status.${status}.title`)}
-        </AppText>
+        </ThemedText>
       </View>
-      <AppText>{t(`callAudio.status.${status}.message`)}</AppText>
+      <ThemedText>{t(`callAudio.status.${status}.message`)}</ThemedText>
     </Card>
   )
 }

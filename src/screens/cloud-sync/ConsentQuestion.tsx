@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Separator } from '@/components/Separator'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { AccountChange } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { usePendingAction } from '@/screens/shared/usePendingAction'
@@ -22,12 +22,12 @@ export function ConsentQuestion({
     <>
       <Separator inset={0} />
       <View style={styles.group}>
-        <AppText role="heading" aria-level={2} variant="title">
+        <ThemedText role="heading" aria-level={2} variant="title">
           {t(`sync.consent.${change}.title`)}
-        </AppText>
-        <AppText color="textMuted">
+        </ThemedText>
+        <ThemedText color="textMuted">
           {t(`sync.consent.${change}.message`)}
-        </AppText>
+        </ThemedText>
       </View>
       <View style={styles.group}>
         <Button

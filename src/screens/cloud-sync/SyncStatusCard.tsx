@@ -2,12 +2,12 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { IconCircle } from '@/components/IconCircle'
 import type { ColorName } from '@/components/theme/themes'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { SyncPhase } from '@/features/sync/getSyncPhase'
 import { isAccountChange } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -40,16 +40,16 @@ export function SyncStatusCard(): ReactElement {
       <View accessible role="status" style={styles.header}>
         <IconCircle icon={icon} size={48} {...PHASE_COLORS[phase]} />
         <View style={styles.text}>
-          <AppText variant="bodyStrong">{title}</AppText>
+          <ThemedText variant="bodyStrong">{title}</ThemedText>
           {details ? (
-            <AppText variant="caption" color="textMuted">
+            <ThemedText variant="caption" color="textMuted">
               {details}
-            </AppText>
+            </ThemedText>
           ) : null}
         </View>
       </View>
       {pauseCause && (
-        <AppText>{t(`sync.cause.${pauseCause}`, { cloudName })}</AppText>
+        <ThemedText>{t(`sync.cause.${pauseCause}`, { cloudName })}</ThemedText>
       )}
       {isAccountChange(pauseCause) && <ConsentQuestion change={pauseCause} />}
       {phase !== 'off' && !isAccountChange(pauseCause) && (

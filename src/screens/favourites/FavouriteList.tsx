@@ -2,8 +2,8 @@ import { FlashList } from '@shopify/flash-list'
 import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { MoveDirection } from '@/features/library/favouriteOrder'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -60,9 +60,9 @@ export function FavouriteList({
           />
         )}
         ListHeaderComponent={
-          <AppText color="textMuted" style={styles.hint}>
+          <ThemedText color="textMuted" style={styles.hint}>
             {t('library.favourites.hint')}
-          </AppText>
+          </ThemedText>
         }
         // With the default, moving the first visible row would scroll the list.
         maintainVisibleContentPosition={{ disabled: true }}

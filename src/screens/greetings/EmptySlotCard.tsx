@@ -3,11 +3,11 @@ import type { TFunction } from 'i18next'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { TextField } from '@/components/TextField'
 import { sizes } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { GreetingSlot } from '@/features/greetings/GreetingSlot'
 import { phraseInputSchema } from '@/features/phrases/phraseInput'
 import { PREMIUM_LIMITS } from '@/features/premium/limits'
@@ -51,7 +51,7 @@ export function EmptySlotCard({
 
   return (
     <Card>
-      <AppText color="textMuted">{t(`greetings.${slot}.empty`)}</AppText>
+      <ThemedText color="textMuted">{t(`greetings.${slot}.empty`)}</ThemedText>
       <TextField
         label={t(`greetings.${slot}.field`)}
         isLabelHidden

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { IconCircle } from '@/components/IconCircle'
 import { RowContent } from '@/components/RowContent'
+import { ThemedText } from '@/components/ThemedText'
 import type { GreetingSlot } from '@/features/greetings/GreetingSlot'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
@@ -39,9 +39,9 @@ export function FilledSlotCard({
   return (
     <Card>
       {item.type === 'phrase' ? (
-        <AppText variant="speech" numberOfLines={MAX_TEXT_LINE_COUNT}>
+        <ThemedText variant="speech" numberOfLines={MAX_TEXT_LINE_COUNT}>
           {item.text}
-        </AppText>
+        </ThemedText>
       ) : (
         <RowContent
           icon={<IconCircle icon="mic" />}

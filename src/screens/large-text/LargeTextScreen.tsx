@@ -2,10 +2,10 @@ import { FlashList } from '@shopify/flash-list'
 import { useMemo, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Screen } from '@/components/Screen'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { StackScreenProps } from '@/navigation/types'
 import { StopButton } from '@/screens/shared/StopButton'
 import { splitPages } from '@/screens/shared/textPages'
@@ -45,13 +45,13 @@ export function LargeTextScreen({
           data={pages}
           renderItem={({ item }) => (
             // `fontSize` already includes the system font scale.
-            <AppText
+            <ThemedText
               variant="display"
               allowFontScaling={false}
               style={{ fontSize, lineHeight: fontSize * LINE_HEIGHT_RATIO }}
             >
               {item.trim()}
-            </AppText>
+            </ThemedText>
           )}
         />
       </View>

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { ScrollScreen } from '@/components/ScrollScreen'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { config } from '@/config'
 import type { StackScreenProps } from '@/navigation/types'
 import { useProviderNames } from '@/screens/shared/useProviderNames'
@@ -40,15 +40,15 @@ export function LegalScreen({
 
   return (
     <ScrollScreen variant="stack" contentStyle={styles.content}>
-      <AppText variant="title">{t(`about.${page}.introduction`)}</AppText>
+      <ThemedText variant="title">{t(`about.${page}.introduction`)}</ThemedText>
       {sectionKeys.map((key) => (
         <View key={key} style={styles.section}>
-          <AppText role="heading" aria-level={2} variant="bodyStrong">
+          <ThemedText role="heading" aria-level={2} variant="bodyStrong">
             {t(`about.${key}.title`)}
-          </AppText>
-          <AppText color="textMuted">
+          </ThemedText>
+          <ThemedText color="textMuted">
             {t(`about.${key}.body`, providerNames)}
-          </AppText>
+          </ThemedText>
         </View>
       ))}
     </ScrollScreen>

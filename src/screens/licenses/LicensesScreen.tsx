@@ -2,12 +2,12 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { ListRow } from '@/components/ListRow'
 import { RowGroupItem } from '@/components/RowGroupItem'
 import { Screen } from '@/components/Screen'
 import { SectionLabel } from '@/components/SectionLabel'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useModal } from '@/components/useModal'
 import { PlaybackSheet } from '@/screens/shared/PlaybackSheet'
 import { loadLicenseCatalog } from './loadLicenseCatalog'
@@ -50,9 +50,9 @@ export function LicensesScreen(): ReactElement {
         data={entries}
         renderItem={renderEntry}
         ListHeaderComponent={
-          <AppText color="textMuted">
+          <ThemedText color="textMuted">
             {t('about.licenses.introduction')}
-          </AppText>
+          </ThemedText>
         }
         contentContainerStyle={styles.list}
       />
@@ -60,9 +60,9 @@ export function LicensesScreen(): ReactElement {
         {/* Focusable, so that a hardware keyboard can scroll the text. */}
         <View tabIndex={0} style={styles.paragraphs}>
           {sheet.value?.paragraphIndexes.map((paragraphIndex, index) => (
-            <AppText key={index} variant="caption" selectable>
+            <ThemedText key={index} variant="caption" selectable>
               {paragraphs[paragraphIndex]}
-            </AppText>
+            </ThemedText>
           ))}
         </View>
       </PlaybackSheet>

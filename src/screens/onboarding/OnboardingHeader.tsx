@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { ContentColumn } from '@/components/ContentColumn'
 import { IconButton } from '@/components/IconButton'
 import { Logo } from '@/components/Logo'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { OnboardingProgress } from './useOnboardingProgress'
 
 export function OnboardingHeader({
@@ -21,9 +21,9 @@ export function OnboardingHeader({
       {progress.stepIndex === 0 ? (
         <>
           <Logo size={30} />
-          <AppText variant="title" numberOfLines={1} style={styles.appName}>
+          <ThemedText variant="title" numberOfLines={1} style={styles.appName}>
             {t('common.appName')}
-          </AppText>
+          </ThemedText>
         </>
       ) : (
         <IconButton

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { ContentColumn } from '@/components/ContentColumn'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useAnnouncement } from '@/components/useAnnouncement'
 import { StepIllustration } from './illustrations/StepIllustration'
 import { PageIndicator } from './PageIndicator'
@@ -47,16 +47,16 @@ export function StepContent({
           ]}
         >
           <View style={styles.text}>
-            <AppText
+            <ThemedText
               role="heading"
               variant={isCompact ? 'title' : 'display'}
               align="center"
             >
               {title}
-            </AppText>
-            <AppText color="textMuted" align="center">
+            </ThemedText>
+            <ThemedText color="textMuted" align="center">
               {message}
-            </AppText>
+            </ThemedText>
           </View>
           <PageIndicator pageIndex={stepIndex} pageCount={stepCount} />
         </View>

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import type { IconName } from '@/components/Icon'
 import { IconCircle } from '@/components/IconCircle'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import {
   useIsPersonalVoiceSupported,
@@ -51,9 +51,12 @@ export function BenefitList({
       {benefits.map(({ icon, text }) => (
         <View key={icon} style={styles.benefit}>
           <IconCircle icon={icon} size={isCompact ? 26 : 34} />
-          <AppText variant={isCompact ? 'callout' : 'body'} style={styles.text}>
+          <ThemedText
+            variant={isCompact ? 'callout' : 'body'}
+            style={styles.text}
+          >
             {text}
-          </AppText>
+          </ThemedText>
         </View>
       ))}
     </View>

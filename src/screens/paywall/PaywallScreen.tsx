@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Logo } from '@/components/Logo'
 import { ScrollScreen } from '@/components/ScrollScreen'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SystemRequestButton } from '@/screens/shared/SystemRequestButton'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
@@ -32,15 +32,15 @@ export function PaywallScreen(): ReactElement {
     <ScrollScreen variant="stack" contentStyle={styles.content}>
       <View style={styles.header}>
         {hasLogo && <Logo size={64} />}
-        <AppText role="heading" variant="display" align="center">
+        <ThemedText role="heading" variant="display" align="center">
           {t(isAlreadyPremium ? 'paywall.active.title' : 'paywall.title')}
-        </AppText>
+        </ThemedText>
         {!isCompact && (
-          <AppText color="textMuted" align="center">
+          <ThemedText color="textMuted" align="center">
             {t(
               isAlreadyPremium ? 'paywall.active.subtitle' : 'paywall.subtitle'
             )}
-          </AppText>
+          </ThemedText>
         )}
       </View>
       <BenefitList isCompact={isCompact} />

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon } from '@/components/Icon'
 import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { radii, sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { Plan } from '@/services/billing/Billing'
 
 /** Below this width of the period, the price wraps under it. */
@@ -46,14 +46,14 @@ export function PlanCard({
         <View
           style={[styles.period, { flexBasis: MIN_PERIOD_WIDTH * fontScale }]}
         >
-          <AppText variant="bodyStrong">
+          <ThemedText variant="bodyStrong">
             {t(`paywall.plans.${plan.period}.title`)}
-          </AppText>
-          <AppText variant="caption" color="textMuted">
+          </ThemedText>
+          <ThemedText variant="caption" color="textMuted">
             {t(`paywall.plans.${plan.period}.renewal`)}
-          </AppText>
+          </ThemedText>
         </View>
-        <AppText variant="title">{plan.displayPrice}</AppText>
+        <ThemedText variant="title">{plan.displayPrice}</ThemedText>
       </View>
     </PressableSurface>
   )

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import type { Plan } from '@/services/billing/Billing'
 
@@ -15,8 +15,8 @@ export function RenewalTerms({ plan }: { plan: Plan }): ReactElement {
   ]
 
   return (
-    <AppText variant="caption" color="textMuted" align="center">
+    <ThemedText variant="caption" color="textMuted" align="center">
       {sentences.join(' ')}
-    </AppText>
+    </ThemedText>
   )
 }

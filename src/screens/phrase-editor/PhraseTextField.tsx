@@ -3,9 +3,9 @@ import type { TFunction } from 'i18next'
 import type { ReactElement } from 'react'
 import { useController, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { TextField } from '@/components/TextField'
+import { ThemedText } from '@/components/ThemedText'
 import { sanitizeText } from '@/features/library/textSchemas'
 import type { PhraseInput } from '@/features/phrases/phraseInput'
 import {
@@ -74,12 +74,12 @@ export function PhraseTextField({
               onPress={() => navigation.navigate('Paywall')}
             />
           )}
-          <AppText
+          <ThemedText
             variant={isOverLimit ? 'captionStrong' : 'caption'}
             color={isOverLimit ? 'danger' : 'textMuted'}
           >
             {t('common.characterCount', { length: text.length, limit })}
-          </AppText>
+          </ThemedText>
         </>
       }
     />

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { IconButton, type IconButtonProps } from '@/components/IconButton'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { radii, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 
 const PRIMARY_SIZE = 80
 const SECONDARY_SIZE = 56
@@ -31,9 +31,14 @@ export function RecorderButton({
           {...buttonProps}
         />
       </View>
-      <AppText aria-hidden variant="caption" color="textMuted" align="center">
+      <ThemedText
+        aria-hidden
+        variant="caption"
+        color="textMuted"
+        align="center"
+      >
         {buttonProps.label}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { radii, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { FREE_LIMITS } from '@/features/premium/limits'
 import type { Recorder } from '@/features/recordings/recorder/Recorder'
 import { formatDuration } from '@/i18n/formatDuration'
@@ -35,14 +35,14 @@ export function RecorderTimer({
     <View accessible style={styles.timer}>
       <View style={styles.status}>
         {isRecording && <View style={styles.indicator} />}
-        <AppText
+        <ThemedText
           variant="bodyStrong"
           color={isRecording ? 'danger' : 'textMuted'}
         >
           {t(`recorder.status.${isRecording ? 'recording' : idleStatus}`)}
-        </AppText>
+        </ThemedText>
       </View>
-      <AppText
+      <ThemedText
         role="timer"
         variant="timer"
         numberOfLines={1}
@@ -51,13 +51,13 @@ export function RecorderTimer({
         {isRecording
           ? formatDuration(elapsedSec)
           : formatClipDuration(draft?.durationSec ?? 0)}
-      </AppText>
+      </ThemedText>
       {!isPremium && (
-        <AppText variant="caption" color="textMuted" align="center">
+        <ThemedText variant="caption" color="textMuted" align="center">
           {isRecording
             ? t('recorder.remaining', { count: remainingSec })
             : t('recorder.freeLimit', { limit })}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   )

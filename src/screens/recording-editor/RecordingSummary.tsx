@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
+import { ThemedText } from '@/components/ThemedText'
 import type { Recording } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
 import { formatRecordingDetails } from '@/screens/shared/library/formatRecording'
@@ -27,9 +27,9 @@ export function RecordingSummary({
           content={getItemContent(recording)}
           disabled={mediaState !== 'available'}
         />
-        <AppText variant="caption" color="textMuted" style={styles.details}>
+        <ThemedText variant="caption" color="textMuted" style={styles.details}>
           {formatRecordingDetails(recording, i18n)}
-        </AppText>
+        </ThemedText>
       </Card>
       {mediaState === 'missing' && (
         <Notice tone="warning" message={t('library.editor.audioMissing')} />

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { UsageMeter } from '@/components/UsageMeter'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { FREE_LIMITS } from '@/features/premium/limits'
@@ -68,13 +68,13 @@ export function FreePlanCard(): ReactElement {
       )}
       <View>
         {status !== 'ready' && (
-          <AppText variant="caption" color="textMuted">
+          <ThemedText variant="caption" color="textMuted">
             {t('settings.plan.countLimits', { ...FREE_LIMITS })}
-          </AppText>
+          </ThemedText>
         )}
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted">
           {t('settings.plan.lengthLimits', { ...FREE_LIMITS })}
-        </AppText>
+        </ThemedText>
       </View>
       {isOverLimit && (
         <Notice tone="warning" message={t('settings.plan.overLimit')} />

@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Logo } from '@/components/Logo'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 
 /** Below this width of the text, `children` wraps under it. */
 const MIN_TEXT_WIDTH = 96
@@ -27,10 +27,10 @@ export function PlanHeader({
         accessible
         style={[styles.text, { flexBasis: MIN_TEXT_WIDTH * fontScale }]}
       >
-        <AppText variant="bodyStrong">{title}</AppText>
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="bodyStrong">{title}</ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {caption}
-        </AppText>
+        </ThemedText>
       </View>
       {children}
     </View>

@@ -3,9 +3,9 @@ import { isFuture } from 'date-fns/isFuture'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
+import { ThemedText } from '@/components/ThemedText'
 import { getDateLocale } from '@/i18n/formatDate'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { usePlans } from '@/screens/shared/usePlans'
@@ -29,11 +29,11 @@ export function PremiumPlanCard(): ReactElement {
       </PlanHeader>
       {/* During a grace period, `expiresAt` is in the past. */}
       {expiresAt !== null && isFuture(expiresAt) && (
-        <AppText variant="caption" color="textMuted">
+        <ThemedText variant="caption" color="textMuted">
           {t('settings.plan.periodEnd', {
             date: format(expiresAt, 'PPP', { locale }),
           })}
-        </AppText>
+        </ThemedText>
       )}
     </Card>
   )

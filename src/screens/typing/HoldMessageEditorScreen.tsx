@@ -3,10 +3,10 @@ import type { ReactElement } from 'react'
 import { FormProvider, useForm, useWatch } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 import { z } from 'zod'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { ConfirmDialog } from '@/components/ConfirmDialog'
 import { FormScreen } from '@/components/FormScreen'
+import { ThemedText } from '@/components/ThemedText'
 import { useModal } from '@/components/useModal'
 import {
   sanitizedTextSchema,
@@ -55,7 +55,9 @@ export function HoldMessageEditorScreen(): ReactElement {
           <Button label={t('common.save')} onPress={() => void submitForm()} />
         }
       >
-        <AppText color="textMuted">{t('typing.holdMessage.hint')}</AppText>
+        <ThemedText color="textMuted">
+          {t('typing.holdMessage.hint')}
+        </ThemedText>
         <ValidatedTextField
           name="text"
           label={t('typing.holdMessage.field')}

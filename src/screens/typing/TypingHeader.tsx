@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { IconCircle } from '@/components/IconCircle'
 import { Section } from '@/components/Section'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { PreviewUnavailableNotice } from '@/screens/shared/PreviewUnavailableNotice'
 import { useSetting } from '@/screens/shared/useSetting'
 import { TypingOptions } from './TypingOptions'
@@ -34,12 +34,12 @@ function EmptyListCard(): ReactElement {
     <Card>
       <View style={styles.emptyMessage}>
         <IconCircle icon="speech" size={48} />
-        <AppText variant="bodyStrong" align="center">
+        <ThemedText variant="bodyStrong" align="center">
           {t('typing.pronunciations.emptyTitle')}
-        </AppText>
-        <AppText variant="caption" color="textMuted" align="center">
+        </ThemedText>
+        <ThemedText variant="caption" color="textMuted" align="center">
           {t('typing.pronunciations.emptyMessage')}
-        </AppText>
+        </ThemedText>
       </View>
       <AddWordButton />
     </Card>

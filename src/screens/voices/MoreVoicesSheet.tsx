@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
 import { RowGroup } from '@/components/RowGroup'
 import { StepRow } from '@/components/StepRow'
+import { ThemedText } from '@/components/ThemedText'
 import type { ModalState } from '@/components/useModal'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { PlaybackSheet } from '@/screens/shared/PlaybackSheet'
@@ -30,9 +30,9 @@ export function MoreVoicesSheet({
           />
         ))}
       </RowGroup>
-      <AppText variant="caption" color="textMuted">
+      <ThemedText variant="caption" color="textMuted">
         {t(`voices.more.${device.platform}.note`)}
-      </AppText>
+      </ThemedText>
       {device.platform === 'android' && (
         <SystemRequestButton
           label={t('voices.more.openInstaller')}

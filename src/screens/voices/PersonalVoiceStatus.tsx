@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { IconCircle } from '@/components/IconCircle'
 import { ListRow } from '@/components/ListRow'
 import { RowGroup } from '@/components/RowGroup'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { SystemRequestButton } from '@/screens/shared/SystemRequestButton'
 import { useVoicesState } from '@/screens/shared/useVoicesState'
@@ -52,9 +52,9 @@ export function PersonalVoiceStatus(): ReactElement {
         />
       </RowGroup>
       {!canRequest && (
-        <AppText variant="caption" color="textMuted" style={styles.hint}>
+        <ThemedText variant="caption" color="textMuted" style={styles.hint}>
           {t(`voices.personal.hints.${authorization}`)}
-        </AppText>
+        </ThemedText>
       )}
     </View>
   )

@@ -6,7 +6,7 @@ import type { Drafts } from '../createDrafts'
 import type { Draft } from '../Draft'
 import type { MeterState } from './createRecorderMeter'
 
-export type RecorderPhase = 'idle' | 'starting' | 'recording' | 'stopping'
+type CapturePhase = 'idle' | 'starting' | 'recording' | 'stopping'
 
 export type StopReason =
   'user' | 'limit' | 'interruption' | 'background' | 'call'
@@ -17,7 +17,7 @@ export interface RecorderFailure {
 }
 
 export interface RecorderState {
-  phase: RecorderPhase
+  phase: CapturePhase
   /** The clip under review. It remains while its replacement is recorded. */
   draft: Draft | null
   stopReason: StopReason | null

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { IconButton } from '@/components/IconButton'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { SessionSummary } from '@/features/history/HistorySession'
 import { formatClockTime } from '@/i18n/formatDate'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -31,12 +31,12 @@ export function SessionHeader({
   return (
     <View style={styles.header}>
       <View style={styles.text}>
-        <AppText role="heading" aria-level={2} variant="title">
+        <ThemedText role="heading" aria-level={2} variant="title">
           {formatDay(session.startedAt, i18n)}
-        </AppText>
-        <AppText variant="callout" color="textMuted">
+        </ThemedText>
+        <ThemedText variant="callout" color="textMuted">
           {`${time} · ${formatSessionTotals(session, isOpen, t)}`}
-        </AppText>
+        </ThemedText>
       </View>
       <IconButton
         icon="trash-2"

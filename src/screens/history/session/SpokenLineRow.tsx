@@ -2,10 +2,10 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Card } from '@/components/Card'
 import { IconCircle } from '@/components/IconCircle'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { getReplayContent } from '@/features/history/convertLines'
 import type { SpokenLine } from '@/features/history/HistorySession'
 import { formatClockTime } from '@/i18n/formatDate'
@@ -37,14 +37,14 @@ export function SpokenLineRow({ line }: { line: SpokenLine }): ReactElement {
   return (
     <Card style={styles.card}>
       <View accessible style={styles.text}>
-        <AppText variant="speech" color={content ? 'text' : 'textMuted'}>
+        <ThemedText variant="speech" color={content ? 'text' : 'textMuted'}>
           {line.text}
-        </AppText>
-        <AppText variant="caption" color="textMuted">
+        </ThemedText>
+        <ThemedText variant="caption" color="textMuted">
           {line.kind === 'recording'
             ? `${time} · ${t(RECORDING_STATE_KEYS[recordingState])}`
             : time}
-        </AppText>
+        </ThemedText>
       </View>
       {content ? (
         <SpeakButton

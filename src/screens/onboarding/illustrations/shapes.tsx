@@ -1,11 +1,11 @@
 import type { ComponentProps, ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
 import { IconCircle } from '@/components/IconCircle'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import type { ColorName } from '@/components/theme/themes'
 import { iconSizes, radii, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 
 const WAVEFORM_BAR_HEIGHTS = [
   8, 14, 26, 42, 30, 54, 68, 46, 24, 14, 32, 58, 44, 64, 36, 18, 10, 28, 50, 62,
@@ -14,10 +14,10 @@ const WAVEFORM_BAR_HEIGHTS = [
 
 /** Ignores the system text size, because the canvas is scaled as a whole. */
 export function CanvasText(
-  props: ComponentProps<typeof AppText>
+  props: ComponentProps<typeof ThemedText>
 ): ReactElement {
   return (
-    <AppText
+    <ThemedText
       allowFontScaling={false}
       selectable={false}
       numberOfLines={1}

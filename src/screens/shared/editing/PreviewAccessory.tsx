@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
-import { AppText } from '@/components/AppText'
+import { ThemedText } from '@/components/ThemedText'
 import type { TextContent } from '@/features/playback/Line'
 import { PreviewButton } from '../PreviewButton'
 
@@ -20,12 +20,12 @@ export function PreviewAccessory({
   return (
     <>
       <PreviewButton content={content} disabled={length === 0} />
-      <AppText
+      <ThemedText
         variant="caption"
         color={length > limit ? 'danger' : 'textMuted'}
       >
         {t('common.characterCount', { length, limit })}
-      </AppText>
+      </ThemedText>
     </>
   )
 }

@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
 import { IconCircle } from '@/components/IconCircle'
 import type { ColorName } from '@/components/theme/themes'
 import { iconSizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useIsLargeFontScale } from '@/screens/shared/useFontScale'
 
 const MIN_WINDOW_WIDTH_FOR_ICON = 375
@@ -36,7 +36,7 @@ export function BannerStatus({
       {hasIcon && <IconCircle {...iconProps} size={hasCaption ? 40 : 32} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
-          <AppText
+          <ThemedText
             variant="bodyStrong"
             color={titleColor}
             numberOfLines={1}
@@ -44,15 +44,15 @@ export function BannerStatus({
             style={styles.title}
           >
             {title}
-          </AppText>
+          </ThemedText>
           {titleIcon && (
             <Icon name={titleIcon} size={iconSizes.sm} color={titleColor} />
           )}
         </View>
         {hasCaption && (
-          <AppText variant="caption" color={captionColor}>
+          <ThemedText variant="caption" color={captionColor}>
             {caption}
-          </AppText>
+          </ThemedText>
         )}
       </View>
     </View>

@@ -8,8 +8,8 @@ import {
   type TextInputKeyPressEvent,
 } from 'react-native'
 import { useStore } from 'zustand'
-import { AppTextInput } from '@/components/AppTextInput'
 import { spacing, typography } from '@/components/theme/tokens'
+import { ThemedTextInput } from '@/components/ThemedTextInput'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import {
   useFontScale,
@@ -78,7 +78,7 @@ export function DraftInput({ maxLineCount }: DraftInputProps): ReactElement {
   }
 
   return (
-    <AppTextInput
+    <ThemedTextInput
       ref={inputRef}
       aria-label={t('talk.placeholder')}
       placeholder={t(

@@ -2,9 +2,9 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { PressableSurface } from '@/components/PressableSurface'
 import { spacing, typography } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { getExcerpt } from '@/screens/shared/textPages'
 import { useFontScale } from '@/screens/shared/useFontScale'
@@ -45,13 +45,13 @@ export function LineSuggestion({
       onPress={onPress}
       style={styles.suggestion}
     >
-      <AppText
+      <ThemedText
         variant="captionStrong"
         color="accentText"
         numberOfLines={lineCount}
       >
         {getExcerpt(label)}
-      </AppText>
+      </ThemedText>
     </PressableSurface>
   )
 }

@@ -2,10 +2,10 @@ import { Fragment, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView, View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { useFontScale } from '@/screens/shared/useFontScale'
 import { createTapGuard } from '@/utils/createTapGuard'
@@ -40,7 +40,7 @@ export function SuggestionBar(): ReactElement {
         onPress={() => selectSuggestion(() => composer.insertWord(word))}
         style={[styles.word, line === null && styles.equalWidth]}
       >
-        <AppText
+        <ThemedText
           variant={line === null ? 'bodyStrong' : 'label'}
           color="accentText"
           numberOfLines={1}
@@ -49,7 +49,7 @@ export function SuggestionBar(): ReactElement {
           minimumFontScale={0.7}
         >
           {word}
-        </AppText>
+        </ThemedText>
       </PressableSurface>
     </Fragment>
   ))

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native'
 import { memo, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
 import { PressableSurface } from '@/components/PressableSurface'
 import { iconSizes, radii, sizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { QuickReply } from '@/features/composer/quickReplies'
 import type { GreetingSlot } from '@/features/greetings/GreetingSlot'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -60,13 +60,13 @@ export const QuickReplies = memo(function QuickReplies({
           {!isInline && (
             <Icon name={icon} size={iconSizes.sm} color="accentText" />
           )}
-          <AppText
+          <ThemedText
             variant={isInline ? 'label' : 'small'}
             numberOfLines={1}
             adjustsFontSizeToFit={!isInline}
           >
             {t(`talk.quickReplies.${name}`)}
-          </AppText>
+          </ThemedText>
         </PressableSurface>
       ))}
     </View>

@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { useFontScale } from '@/screens/shared/useFontScale'
 
@@ -56,9 +56,9 @@ function Introduction({ height }: { height: number }): ReactElement {
   const hasMessage = height >= MIN_MESSAGE_HEIGHT * fontScale
   return (
     <>
-      <AppText color="textMuted" align="center">
+      <ThemedText color="textMuted" align="center">
         {hasMessage ? message : title}
-      </AppText>
+      </ThemedText>
       {hasMessage && action}
     </>
   )

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
-import { AppText } from '@/components/AppText'
 import { Icon, type IconName } from '@/components/Icon'
 import type { ColorName } from '@/components/theme/themes'
 import { iconSizes, spacing } from '@/components/theme/tokens'
+import { ThemedText } from '@/components/ThemedText'
 import type { Line } from '@/features/playback/Line'
 import { formatClockTime } from '@/i18n/formatDate'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -62,9 +62,9 @@ export function LineCaption({ line }: { line: Line }): ReactElement {
   return (
     <View style={styles.caption}>
       <Icon name={icon} size={iconSizes.xs} color={color} />
-      <AppText variant="caption" color={color} style={styles.text}>
+      <ThemedText variant="caption" color={color} style={styles.text}>
         {text}
-      </AppText>
+      </ThemedText>
     </View>
   )
 }

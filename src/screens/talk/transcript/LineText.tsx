@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
 import { Text } from 'react-native'
 import { useStore } from 'zustand'
-import { AppText } from '@/components/AppText'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
+import { ThemedText } from '@/components/ThemedText'
 import type { Line } from '@/features/playback/Line'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { findPage } from '@/screens/shared/textPages'
@@ -22,7 +22,7 @@ export function LineText({ line }: { line: Line }): ReactElement {
   const wordEnd = Math.min(wordRange?.end ?? page.end, page.end)
 
   return (
-    <AppText
+    <ThemedText
       variant="speech"
       color={line.status === 'queued' ? 'textMuted' : 'text'}
     >
@@ -35,7 +35,7 @@ export function LineText({ line }: { line: Line }): ReactElement {
       )}
       {text.slice(wordEnd, page.end)}
       {page.end < text.length && '…'}
-    </AppText>
+    </ThemedText>
   )
 }
 

@@ -3,17 +3,17 @@ import { StyleSheet, TextInput, type TextInputProps } from 'react-native'
 import { MAX_FONT_SCALE, typography } from './theme/tokens'
 import { useTheme } from './theme/useTheme'
 
-export interface AppTextInputProps extends TextInputProps {
+export interface ThemedTextInputProps extends TextInputProps {
   variant?: 'body' | 'speech'
   ref?: Ref<TextInput>
 }
 
 /** A themed input with no border. The caller draws the focus indicator. */
-export function AppTextInput({
+export function ThemedTextInput({
   variant = 'body',
   style,
   ...inputProps
-}: AppTextInputProps): ReactElement {
+}: ThemedTextInputProps): ReactElement {
   const { colors } = useTheme()
   const { lineHeight, ...font } = typography[variant]
 

@@ -4,19 +4,19 @@ import type { ColorName } from './theme/themes'
 import { MAX_FONT_SCALE, typography, type TextVariant } from './theme/tokens'
 import { useTheme } from './theme/useTheme'
 
-interface AppTextProps extends TextProps {
+interface ThemedTextProps extends TextProps {
   variant?: TextVariant
   color?: ColorName
   align?: 'center' | 'right'
 }
 
-export function AppText({
+export function ThemedText({
   variant = 'body',
   color = 'text',
   align,
   style,
   ...textProps
-}: AppTextProps): ReactElement {
+}: ThemedTextProps): ReactElement {
   const { colors } = useTheme()
 
   return (
