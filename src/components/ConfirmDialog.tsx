@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { Button } from './Button'
-import { ModalCard } from './ModalCard'
+import { DIALOG_PADDING, ModalCard } from './ModalCard'
 import { RepeatedTapBlocker } from './RepeatedTapBlocker'
 import { spacing } from './theme/tokens'
 import { ThemedText } from './ThemedText'
@@ -30,24 +30,27 @@ export function ConfirmDialog({
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation()
 
+  const actions = (
+    <View style={styles.actions}>
+      <Button
+        label={cancelLabel ?? t('common.cancel')}
+        variant="neutral"
+        onPress={modal.close}
+        style={styles.action}
+      />
+      <Button
+        label={confirmLabel}
+        variant={isDestructive ? 'danger' : 'primary'}
+        onPress={() => modal.closeAndRun(onConfirm)}
+        style={styles.action}
+      />
+      <RepeatedTapBlocker />
+    </View>
+  )
+
   return (
-    <ModalCard modal={modal} title={title} position="center">
+    <ModalCard modal={modal} title={title} position="center" footer={actions}>
       {message ? <ThemedText color="textMuted">{message}</ThemedText> : null}
-      <View style={styles.actions}>
-        <Button
-          label={cancelLabel ?? t('common.cancel')}
-          variant="neutral"
-          onPress={modal.close}
-          style={styles.action}
-        />
-        <Button
-          label={confirmLabel}
-          variant={isDestructive ? 'danger' : 'primary'}
-          onPress={() => modal.closeAndRun(onConfirm)}
-          style={styles.action}
-        />
-        <RepeatedTapBlocker />
-      </View>
     </ModalCard>
   )
 }
@@ -57,7 +60,8 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     gap: spacing.sm,
-    paddingTop: spacing.md,
+    paddingHorizontal: DIALOG_PADDING,
+    paddingBottom: DIALOG_PADDING,
   },
   action: { flexGrow: 1, minWidth: '48%' },
 })

@@ -1,12 +1,12 @@
 import { useState, type ReactElement, type ReactNode } from 'react'
 import {
   Pressable,
-  useWindowDimensions,
   View,
   type AccessibilityProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native'
+import { useFontScale, useIsLargeFontScale } from '@/components/useFontScale'
 import { Icon } from './Icon'
 import { RowContent, type RowContentProps } from './RowContent'
 import { createThemedStyles } from './theme/createThemedStyles'
@@ -14,7 +14,7 @@ import { iconSizes, sizes, spacing } from './theme/tokens'
 
 /** Below these widths of the body, `trailingControl` wraps under it. */
 const MIN_BODY_WIDTH = 180
-const MIN_BODY_WIDTH_AFTER_CONTROL = 120
+const MIN_BODY_WIDTH_AFTER_CONTROL = { regular: 120, large: 220 }
 
 interface ListRowProps extends RowContentProps, AccessibilityProps {
   onPress?: () => void
@@ -47,12 +47,16 @@ export function ListRow({
   ...accessibilityProps
 }: ListRowProps): ReactElement {
   const styles = useStyles()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useFontScale()
+  const textSize = useIsLargeFontScale() ? 'large' : 'regular'
   const [isPressed, setIsPressed] = useState(false)
   const bodyStyle = [
     styles.body,
     leadingControl
-      ? styles.bodyAfterControl
+      ? [
+          styles.bodyAfterControl,
+          { flexBasis: MIN_BODY_WIDTH_AFTER_CONTROL[textSize] },
+        ]
       : { flexBasis: MIN_BODY_WIDTH * fontScale },
     trailingControl ? styles.bodyBeforeControl : null,
   ]
@@ -114,10 +118,7 @@ const useStyles = createThemedStyles((colors) => ({
   },
   pressed: { backgroundColor: colors.surfacePressed },
   body: { flexGrow: 1, flexShrink: 1, paddingHorizontal: sizes.cardPadding },
-  bodyAfterControl: {
-    flexBasis: MIN_BODY_WIDTH_AFTER_CONTROL,
-    paddingLeft: spacing.md,
-  },
+  bodyAfterControl: { paddingLeft: spacing.md },
   bodyBeforeControl: { paddingRight: spacing.xs },
   leading: { paddingLeft: sizes.cardPadding },
   trailing: {

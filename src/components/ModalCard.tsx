@@ -12,6 +12,7 @@ import { ANIMATION_DURATION_MS, radii, sizes, spacing } from './theme/tokens'
 import { ThemedText } from './ThemedText'
 import type { ModalState } from './useModal'
 
+export const DIALOG_PADDING = 20
 const ENTRANCE_OFFSET = 24
 
 interface ModalCardProps {
@@ -137,5 +138,5 @@ const useStyles = createThemedStyles((colors) => ({
     paddingTop: spacing.lg,
   },
   center: { maxWidth: 342, marginVertical: 'auto' },
-  centerContent: { gap: spacing.sm, padding: 20 },
+  centerContent: { gap: spacing.sm, padding: DIALOG_PADDING },
 }))

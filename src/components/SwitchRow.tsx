@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, Switch, View } from 'react-native'
+import { useIsLargeFontScale } from '@/components/useFontScale'
 import type { IconName } from './Icon'
 import { PremiumBadge } from './PremiumBadge'
 import { PressableSurface } from './PressableSurface'
@@ -33,6 +34,7 @@ export function SwitchRow({
   disabled = false,
 }: SwitchRowProps): ReactElement {
   const { t } = useTranslation()
+  const isLargeFontScale = useIsLargeFontScale()
   const { colors } = useTheme()
   const switchColors = {
     trackColor: { false: colors.controlBorder, true: colors.accent },
@@ -53,7 +55,7 @@ export function SwitchRow({
       >
         <RowContent
           title={title}
-          icon={icon}
+          icon={isLargeFontScale ? undefined : icon}
           caption={caption}
           color={disabled ? 'textMuted' : undefined}
           badge={isLocked && <PremiumBadge />}

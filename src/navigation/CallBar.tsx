@@ -10,6 +10,7 @@ import { PressableSurface } from '@/components/PressableSurface'
 import { createThemedStyles } from '@/components/theme/createThemedStyles'
 import { iconSizes, radii, sizes, spacing } from '@/components/theme/tokens'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsLargeFontScale } from '@/components/useFontScale'
 import { formatDuration } from '@/i18n/formatDuration'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { StopButton } from '@/screens/shared/StopButton'
@@ -22,7 +23,13 @@ function CallTimer({ startedAt }: { startedAt: string }): ReactElement {
   const duration = formatDuration(useElapsedSeconds(startedAt), 'mm:ss')
 
   return (
-    <ThemedText variant="label" color="success" style={styles.timer}>
+    <ThemedText
+      variant="label"
+      color="success"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      style={styles.timer}
+    >
       {t('talk.banner.joined', { duration })}
     </ThemedText>
   )
@@ -33,6 +40,7 @@ export function CallBar(): ReactElement | null {
   const { t } = useTranslation()
   const styles = useStyles()
   const navigation = useNavigation()
+  const isLargeFontScale = useIsLargeFontScale()
   const session = useStore(useRuntime().calls.store, (state) => state.session)
   if (!session) return null
 
@@ -45,15 +53,22 @@ export function CallBar(): ReactElement | null {
           onPress={() => navigation.navigate('Tabs', { screen: 'Talk' })}
           style={styles.talkButton}
         >
-          <IconCircle
-            icon="phone-call"
-            size={34}
-            color="onAccent"
-            backgroundColor="success"
-          />
+          {!isLargeFontScale && (
+            <IconCircle
+              icon="phone-call"
+              size={34}
+              color="onAccent"
+              backgroundColor="success"
+            />
+          )}
           <View style={styles.text}>
             <CallTimer startedAt={session.startedAt} />
-            <ThemedText variant="caption" color="success">
+            <ThemedText
+              variant="caption"
+              color="success"
+              numberOfLines={1}
+              adjustsFontSizeToFit
+            >
               {t('common.backToTalk')}
             </ThemedText>
           </View>

@@ -8,6 +8,7 @@ import { IconCircle } from '@/components/IconCircle'
 import type { ColorName } from '@/components/theme/themes'
 import { spacing } from '@/components/theme/tokens'
 import { ThemedText } from '@/components/ThemedText'
+import { useIsLargeFontScale } from '@/components/useFontScale'
 import type { SyncPhase } from '@/features/sync/getSyncPhase'
 import { isAccountChange } from '@/features/sync/SyncState'
 import { useRuntime } from '@/runtime/RuntimeContext'
@@ -29,6 +30,7 @@ const PHASE_COLORS: Record<
 
 export function SyncStatusCard(): ReactElement {
   const { t } = useTranslation()
+  const isLargeFontScale = useIsLargeFontScale()
   const { sync } = useRuntime()
   const pauseCause = useStore(sync.store, (state) => state.pauseCause)
   const cloudName = useCloudName()
@@ -38,7 +40,9 @@ export function SyncStatusCard(): ReactElement {
   return (
     <Card>
       <View accessible role="status" style={styles.header}>
-        <IconCircle icon={icon} size={48} {...PHASE_COLORS[phase]} />
+        {!isLargeFontScale && (
+          <IconCircle icon={icon} size={48} {...PHASE_COLORS[phase]} />
+        )}
         <View style={styles.text}>
           <ThemedText variant="bodyStrong">{title}</ThemedText>
           {details ? (

@@ -7,9 +7,12 @@ import { IconButton } from '@/components/IconButton'
 import { ScreenTitle } from '@/components/ScreenTitle'
 import { SegmentedControl } from '@/components/SegmentedControl'
 import { spacing } from '@/components/theme/tokens'
+import { useFontScale } from '@/components/useFontScale'
 import { LibrarySearchField } from '@/screens/shared/library/LibrarySearchField'
 import type { ItemCreation } from '@/screens/shared/library/useItemCreation'
 import type { LibraryFilter } from '@/screens/shared/library/useLibraryFilter'
+
+const MIN_SEARCH_WIDTH = 170
 
 interface LibraryHeaderProps {
   filter: LibraryFilter
@@ -24,6 +27,7 @@ export function LibraryHeader({
   children,
 }: LibraryHeaderProps): ReactElement {
   const { t } = useTranslation()
+  const fontScale = useFontScale()
   const navigation = useNavigation()
   const hasLoadFailed = filter.status === 'error'
 
@@ -59,7 +63,12 @@ export function LibraryHeader({
       />
       {filter.itemCount > 0 && (
         <View style={styles.searchRow}>
-          <View style={styles.searchField}>
+          <View
+            style={[
+              styles.searchField,
+              { flexBasis: MIN_SEARCH_WIDTH * fontScale },
+            ]}
+          >
             <LibrarySearchField
               key={filter.resetCount}
               label={t(`library.${filter.itemType}.search`)}
@@ -89,6 +98,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   searchRow: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  searchField: { flexGrow: 1, flexBasis: 170 },
+  searchField: { flexGrow: 1, flexShrink: 1 },
   orderButton: { paddingHorizontal: spacing.md },
 })

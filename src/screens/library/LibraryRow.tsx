@@ -5,6 +5,7 @@ import { IconButton } from '@/components/IconButton'
 import { ListRow } from '@/components/ListRow'
 import { SwipeToDelete } from '@/components/SwipeToDelete'
 import { sizes, spacing } from '@/components/theme/tokens'
+import { useIsLargeFontScale } from '@/components/useFontScale'
 import { getItemTitle } from '@/features/library/itemProperties'
 import type { LibraryItem } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
@@ -29,6 +30,7 @@ export const LibraryRow = memo(function LibraryRow({
   onDelete,
 }: LibraryRowProps): ReactElement {
   const { t, i18n } = useTranslation()
+  const isLargeFontScale = useIsLargeFontScale()
   const openEditor = useOpenEditor()
   const { haptics } = useRuntime().services
   const title = getItemTitle(item)
@@ -46,7 +48,7 @@ export const LibraryRow = memo(function LibraryRow({
       <ListRow
         title={title}
         caption={hasCaption ? details : undefined}
-        numberOfLines={hasCaption ? 1 : 2}
+        numberOfLines={hasCaption && !isLargeFontScale ? 1 : 2}
         badge={<ItemBadges item={item} />}
         accessibilityActions={[{ name: 'delete', label: t('common.delete') }]}
         onAccessibilityAction={() => onDelete(item)}

@@ -6,9 +6,12 @@ import { Button } from '@/components/Button'
 import { Card } from '@/components/Card'
 import { spacing } from '@/components/theme/tokens'
 import { UsageMeter } from '@/components/UsageMeter'
+import { useFontScale } from '@/components/useFontScale'
 import { FREE_LIMITS } from '@/features/premium/limits'
 import type { LibraryFilter } from '@/screens/shared/library/useLibraryFilter'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
+
+const MIN_METER_WIDTH = 140
 
 interface UsageCardProps {
   filter: LibraryFilter
@@ -18,6 +21,7 @@ export function UsageCard({
   filter: { status, itemType, itemCount },
 }: UsageCardProps): ReactElement | null {
   const { t } = useTranslation()
+  const fontScale = useFontScale()
   const navigation = useNavigation()
   const isPremium = useIsPremium()
   if (isPremium || status !== 'ready' || itemCount === 0) return null
@@ -29,7 +33,7 @@ export function UsageCard({
         label={t(`library.${itemType}.usage`, { itemCount, limit })}
         count={itemCount}
         limit={limit}
-        style={styles.meter}
+        style={[styles.meter, { flexBasis: MIN_METER_WIDTH * fontScale }]}
       />
       <Button
         size="compact"
@@ -53,5 +57,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingRight: spacing.xs,
   },
-  meter: { flexGrow: 1, flexBasis: 140 },
+  meter: { flexGrow: 1, flexShrink: 1 },
 })

@@ -2,6 +2,7 @@ import { useId, useState, type ReactElement } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 import { useStore } from 'zustand'
+import { useIsLargeFontScale } from '@/components/useFontScale'
 import type { Recorder } from '@/features/recordings/recorder/Recorder'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { useCallPhase } from '@/screens/shared/useCallPhase'
@@ -32,6 +33,7 @@ export function RecorderControls({
   onDiscard,
 }: RecorderControlsProps): ReactElement {
   const { t } = useTranslation()
+  const isLargeFontScale = useIsLargeFontScale()
   const { playback, services } = useRuntime()
   const { phase, draft } = useStore(recorder.store)
   const isInCall = useCallPhase() !== 'idle'
@@ -60,8 +62,20 @@ export function RecorderControls({
     else void recorder.startRecording()
   }
 
+  const primaryButton = (
+    <RecorderButton
+      {...PRIMARY_ACTIONS[primaryAction]}
+      isPrimary
+      label={t(`recorder.${primaryAction}`)}
+      disabled={disabled || isInCall}
+      onPress={runPrimaryAction}
+    />
+  )
+
   return (
     <View style={styles.controls}>
+      {/* Three enlarged labels do not fit on one row. */}
+      {isLargeFontScale && <View style={styles.controls}>{primaryButton}</View>}
       <RecorderButton
         icon="trash-2"
         variant="neutral"
@@ -69,13 +83,7 @@ export function RecorderControls({
         disabled={!canReview}
         onPress={onDiscard}
       />
-      <RecorderButton
-        {...PRIMARY_ACTIONS[primaryAction]}
-        isPrimary
-        label={t(`recorder.${primaryAction}`)}
-        disabled={disabled || isInCall}
-        onPress={runPrimaryAction}
-      />
+      {!isLargeFontScale && primaryButton}
       <RecorderButton
         icon={preview.isPlaying ? 'stop-filled' : 'play-filled'}
         variant={preview.isPlaying ? 'dangerTinted' : 'tinted'}
@@ -88,5 +96,10 @@ export function RecorderControls({
 }
 
 const styles = StyleSheet.create({
-  controls: { flexDirection: 'row', width: '100%', maxWidth: 330 },
+  controls: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    width: '100%',
+    maxWidth: 330,
+  },
 })

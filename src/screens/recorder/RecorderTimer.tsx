@@ -11,6 +11,9 @@ import { formatDuration } from '@/i18n/formatDuration'
 import { formatClipDuration } from '@/screens/shared/library/formatRecording'
 import { useIsPremium } from '@/screens/shared/useIsPremium'
 
+/** A larger timer would push the controls off a small screen. */
+const MAX_TIMER_FONT_SCALE = 1.2
+
 interface RecorderTimerProps {
   recorder: Recorder
   isRecording: boolean
@@ -47,6 +50,7 @@ export function RecorderTimer({
         variant="timer"
         numberOfLines={1}
         adjustsFontSizeToFit
+        maxFontSizeMultiplier={MAX_TIMER_FONT_SCALE}
       >
         {isRecording
           ? formatDuration(elapsedSec)

@@ -4,11 +4,14 @@ import { StyleSheet } from 'react-native'
 import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import { ThemedText } from '@/components/ThemedText'
+import { useFontScale } from '@/components/useFontScale'
 import type { Recording } from '@/features/library/LibraryItem'
 import { getItemContent } from '@/features/playback/getItemContent'
 import { formatRecordingDetails } from '@/screens/shared/library/formatRecording'
 import { PlaybackFailureNotice } from '@/screens/shared/PlaybackFailureNotice'
 import { PreviewButton } from '@/screens/shared/PreviewButton'
+
+const MIN_DETAILS_WIDTH = 110
 
 interface RecordingSummaryProps {
   recording: Recording
@@ -18,6 +21,7 @@ export function RecordingSummary({
   recording,
 }: RecordingSummaryProps): ReactElement {
   const { t, i18n } = useTranslation()
+  const fontScale = useFontScale()
   const { mediaState } = recording
 
   return (
@@ -27,7 +31,11 @@ export function RecordingSummary({
           content={getItemContent(recording)}
           disabled={mediaState !== 'available'}
         />
-        <ThemedText variant="caption" color="textMuted" style={styles.details}>
+        <ThemedText
+          variant="caption"
+          color="textMuted"
+          style={[styles.details, { flexBasis: MIN_DETAILS_WIDTH * fontScale }]}
+        >
           {formatRecordingDetails(recording, i18n)}
         </ThemedText>
       </Card>
@@ -48,5 +56,5 @@ export function RecordingSummary({
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
-  details: { flexGrow: 1, flexBasis: 110 },
+  details: { flexGrow: 1, flexShrink: 1 },
 })

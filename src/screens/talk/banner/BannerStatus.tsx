@@ -5,7 +5,7 @@ import { IconCircle } from '@/components/IconCircle'
 import type { ColorName } from '@/components/theme/themes'
 import { iconSizes, spacing } from '@/components/theme/tokens'
 import { ThemedText } from '@/components/ThemedText'
-import { useIsLargeFontScale } from '@/screens/shared/useFontScale'
+import { useIsLargeFontScale } from '@/components/useFontScale'
 
 const MIN_WINDOW_WIDTH_FOR_ICON = 375
 

@@ -10,11 +10,8 @@ import {
 import { useStore } from 'zustand'
 import { spacing, typography } from '@/components/theme/tokens'
 import { ThemedTextInput } from '@/components/ThemedTextInput'
+import { useFontScale, useIsLargeFontScale } from '@/components/useFontScale'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import {
-  useFontScale,
-  useIsLargeFontScale,
-} from '@/screens/shared/useFontScale'
 import { COMPOSER_BUTTON_SIZE } from '../getTalkLayout'
 
 const ESCAPE_CHARACTER = '\u001B'

@@ -5,9 +5,9 @@ import { useStore } from 'zustand'
 import { PressableSurface } from '@/components/PressableSurface'
 import { spacing, typography } from '@/components/theme/tokens'
 import { ThemedText } from '@/components/ThemedText'
+import { useFontScale } from '@/components/useFontScale'
 import { useRuntime } from '@/runtime/RuntimeContext'
 import { getExcerpt } from '@/screens/shared/textPages'
-import { useFontScale } from '@/screens/shared/useFontScale'
 import { getRowHeight } from '../getTalkLayout'
 
 /** More typed text than this is omitted, to show what the suggestion adds. */

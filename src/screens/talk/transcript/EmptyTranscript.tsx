@@ -7,8 +7,8 @@ import { Button } from '@/components/Button'
 import { EmptyState } from '@/components/EmptyState'
 import { spacing } from '@/components/theme/tokens'
 import { ThemedText } from '@/components/ThemedText'
+import { useFontScale } from '@/components/useFontScale'
 import { useRuntime } from '@/runtime/RuntimeContext'
-import { useFontScale } from '@/screens/shared/useFontScale'
 
 const MIN_ILLUSTRATED_HEIGHT = 250
 const MIN_MESSAGE_HEIGHT = 130
