@@ -73,33 +73,30 @@ export function RecorderControls({
   )
 
   return (
-    <View style={styles.controls}>
+    <>
       {/* Three enlarged labels do not fit on one row. */}
       {isLargeFontScale && <View style={styles.controls}>{primaryButton}</View>}
-      <RecorderButton
-        icon="trash-2"
-        variant="neutral"
-        label={t('recorder.discardDialog.confirm')}
-        disabled={!canReview}
-        onPress={onDiscard}
-      />
-      {!isLargeFontScale && primaryButton}
-      <RecorderButton
-        icon={preview.isPlaying ? 'stop-filled' : 'play-filled'}
-        variant={preview.isPlaying ? 'dangerTinted' : 'tinted'}
-        label={t(preview.isPlaying ? 'common.stop' : 'recorder.play')}
-        disabled={!canReview || !preview.canPreview}
-        onPress={preview.togglePreview}
-      />
-    </View>
+      <View style={styles.controls}>
+        <RecorderButton
+          icon="trash-2"
+          variant="neutral"
+          label={t('recorder.discardDialog.confirm')}
+          disabled={!canReview}
+          onPress={onDiscard}
+        />
+        {!isLargeFontScale && primaryButton}
+        <RecorderButton
+          icon={preview.isPlaying ? 'stop-filled' : 'play-filled'}
+          variant={preview.isPlaying ? 'dangerTinted' : 'tinted'}
+          label={t(preview.isPlaying ? 'common.stop' : 'recorder.play')}
+          disabled={!canReview || !preview.canPreview}
+          onPress={preview.togglePreview}
+        />
+      </View>
+    </>
   )
 }
 
 const styles = StyleSheet.create({
-  controls: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    width: '100%',
-    maxWidth: 330,
-  },
+  controls: { flexDirection: 'row', width: '100%', maxWidth: 330 },
 })
