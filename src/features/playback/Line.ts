@@ -30,8 +30,6 @@ export type LineOutcome =
 
 export type LineProgress = { status: 'queued' | 'speaking' } | LineOutcome
 
-type LineStatus = LineProgress['status']
-
 /** One entry of the transcript. */
 export type Line = LineProgress & {
   id: string
