@@ -1,4 +1,4 @@
-import { clickButton } from './support/appActions'
+import { clickButton, pauseClock } from './support/appActions'
 import { findAccessibilityViolations } from './support/findAccessibilityViolations'
 import { expect, test } from './support/fixtures'
 import { completeStep, FIRST_LAUNCH } from './support/onboardingActions'
@@ -27,7 +27,7 @@ test('appears on the first launch only', async ({ page, openApp }) => {
 test('speaks immediately after Skip', async ({ page, openApp }) => {
   await page.clock.install()
   const app = await openApp(FIRST_LAUNCH)
-  await page.clock.pauseAt(Date.now() + 60_000)
+  await pauseClock(page)
 
   await clickButton(page, 'Skip')
   await getDraftInput(page).click()
@@ -44,7 +44,7 @@ test('ignores a repeated tap on Skip that lands on Join', async ({
   const joinButton = page.getByRole('button', { name: 'Join' })
   await page.clock.install()
   await openApp(FIRST_LAUNCH)
-  await page.clock.pauseAt(Date.now() + 60_000)
+  await pauseClock(page)
   await clickButton(page, 'Skip')
 
   await joinButton.click({ force: true })
