@@ -31,6 +31,7 @@ export function createBaseConfig(): PlaywrightTestConfig {
     outputDir: path.join(PROJECT_ROOT, `build/preview-${previewPort}/results`),
     forbidOnly: Boolean(process.env.CI),
     fullyParallel: true,
+    retries: process.env.CI ? 1 : 0,
     reporter: 'list',
     timeout: 90_000,
     expect: { timeout: 15_000 },
