@@ -15,6 +15,10 @@ test('shows an ended call with its three lines in order, and replays each', asyn
   await joinCall(app)
   for (const text of texts) await sendLine(page, text)
   await expect.poll(app.getSpokenTexts).toEqual(texts)
+  // History omits a line that the engine has received but not started.
+  await expect(
+    page.getByRole('button', { name: 'Stop', exact: true })
+  ).toBeDisabled()
   await app.evaluate(({ callObserver }) => callObserver.endCall())
 
   await openTab(page, 'History')
