@@ -49,7 +49,7 @@ export function connectPlayback({
     playback.subscribeToEvents(({ type }) => {
       if (type === 'lineRequested' && sessions.store.getState().call)
         sessions.openSession('manual')
-      // In the background, this is the only time that a hang-up is noticed.
+      // Polling stops in the background, where a hang-up may raise no event.
       if (type === 'stepEnded') services.callObserver.refreshCalls()
     })
   )
